@@ -1,0 +1,1 @@
+export const MAX_IMAGE_MEGABYTES = 10;
