@@ -1,0 +1,49 @@
+import type { Pool, PoolClient, QueryResultRow } from 'pg';
+
+/** The pool, or one client inside a transaction. */
+export type Db = Pool | PoolClient;
+
+export async function allRows<Row extends QueryResultRow>(
+  db: Db,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  return (await db.query<Row>(sql, values)).rows;
+}
+
+export async function firstRow<Row extends QueryResultRow>(
+  db: Db,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row | undefined> {
+  return (await allRows<Row>(db, sql, values))[0];
+}
+
+/** For a statement that always gives a row, such as a count or a plain insert. */
+export async function onlyRow<Row extends QueryResultRow>(
+  db: Db,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row> {
+  const row = await firstRow<Row>(db, sql, values);
+  if (!row) throw new Error('The statement gave no row.');
+  return row;
+}
+
+export async function inTransaction<Result>(
+  pool: Pool,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await work(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK');
+    throw error;
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,42 @@
+import { id, searchQuery, text } from '@wellmet/contract/fields';
+import type { PersonInEdition } from '@wellmet/contract/people';
+import { Router } from 'express';
+import { z } from 'zod';
+import { orNotFound } from '../http/errors.ts';
+import { idParam, requireMember } from '../http/guards.ts';
+import { pageOf, readCursor } from '../http/paging.ts';
+import { findReasons } from '../interests/queries.ts';
+import type { Parts } from '../parts.ts';
+import { isHidden } from '../suggestions/hidden-queries.ts';
+import { findInDirectory, searchDirectory } from './queries.ts';
+
+const sortKey = z.tuple([text(500), id]);
+
+export function peopleRoutes({ pool }: Parts): Router {
+  const router = Router();
+
+  router.get('/editions/:editionId/people', async (request, response) => {
+    const viewer = await requireMember(pool, request);
+    const { q, cursor } = searchQuery.parse(request.query);
+    const people = await searchDirectory(pool, viewer, q, readCursor(cursor, sortKey));
+    response.json(
+      pageOf(
+        people,
+        (person) => [person.name, person.id],
+        (person) => ({ person }),
+      ),
+    );
+  });
+
+  router.get('/editions/:editionId/people/:userId', async (request, response) => {
+    const viewer = await requireMember(pool, request);
+    const person = orNotFound(await findInDirectory(pool, viewer, idParam(request, 'userId')));
+    response.json({
+      person,
+      reasons: await findReasons(pool, viewer.userId, person.id, viewer.editionId),
+      hidden: await isHidden(pool, viewer, person.id),
+    } satisfies PersonInEdition);
+  });
+
+  return router;
+}

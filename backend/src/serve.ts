@@ -1,0 +1,27 @@
+import { migrate } from './db/migrate.ts';
+import { createPool } from './db/pool.ts';
+import { createLog } from './log.ts';
+import { createMailer } from './mailer.ts';
+import { startServer, type RunningServer } from './server.ts';
+import type { Settings } from './settings.ts';
+
+/** Migrates the database, then runs the server on the resources that the settings name. */
+export async function serve(settings: Settings): Promise<RunningServer> {
+  const log = createLog(settings);
+  await migrate(settings.DATABASE_URL);
+
+  const pool = createPool(settings.DATABASE_URL, (err) => log.warn({ err }, 'connection lost'));
+  const mailer = createMailer(settings);
+  const server = await startServer({ settings, log, pool, mailer });
+  log.info({ port: server.port }, 'listening');
+
+  return {
+    ...server,
+    async stop() {
+      await server.stop();
+      mailer.close();
+      await pool.end();
+      log.info('stopped');
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import PgBoss from 'pg-boss';
+import { SOCKET_HANDLERS, WORKERS } from './features.ts';
+import { createApp } from './http/app.ts';
+import { createLive } from './live/live.ts';
+import { createSocketServer } from './live/socket-server.ts';
+import type { Parts, Resources } from './parts.ts';
+import { StartupError } from './settings.ts';
+
+export interface RunningServer {
+  port: number;
+  parts: Parts;
+  /** Lets the requests and jobs that are under way finish first. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(resources: Resources): Promise<RunningServer> {
+  const { settings, log, pool } = resources;
+
+  const jobs = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  jobs.on('error', (err) => log.warn({ err }, 'job queue failed'));
+  await jobs.start();
+
+  const io = createSocketServer(pool);
+  const parts: Parts = { ...resources, jobs, live: createLive(io) };
+  io.on('connection', (socket) => SOCKET_HANDLERS.forEach((handle) => handle(parts, socket)));
+  for (const startWorker of WORKERS) await startWorker(parts);
+
+  const http = createServer(createApp(parts));
+  io.attach(http);
+  await once(http.listen(settings.PORT), 'listening').catch(() => {
+    throw new StartupError(`Port ${settings.PORT} is not free. Set PORT to another one.`);
+  });
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    parts,
+    async stop() {
+      await io.close();
+      await jobs.stop({ timeout: 10_000 });
+    },
+  };
+}

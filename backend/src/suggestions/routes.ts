@@ -1,0 +1,61 @@
+import { id, text } from '@wellmet/contract/fields';
+import { reasonsBetween } from '@wellmet/contract/reasons';
+import { hideRequest, suggestionQuery, type Suggestion } from '@wellmet/contract/suggestions';
+import { Router } from 'express';
+import { z } from 'zod';
+import { orNotFound } from '../http/errors.ts';
+import { idParam, requireMember } from '../http/guards.ts';
+import { pageOf, readCursor } from '../http/paging.ts';
+import { listInterests } from '../interests/queries.ts';
+import type { Parts } from '../parts.ts';
+import { findInDirectory } from '../people/queries.ts';
+import { hide, listHidden, unhide } from './hidden-queries.ts';
+import { listCandidates } from './queries.ts';
+
+const sortKey = z.tuple([z.int32(), text(500), id]);
+
+export function suggestionRoutes({ pool, live }: Parts): Router {
+  const router = Router();
+
+  router.get('/editions/:editionId/suggestions', async (request, response) => {
+    const viewer = await requireMember(pool, request);
+    const { cursor, ...filters } = suggestionQuery.parse(request.query);
+    const after = readCursor(cursor, sortKey);
+    const [mine, candidates] = await Promise.all([
+      listInterests(pool, viewer.userId, viewer.editionId),
+      listCandidates(pool, viewer, filters, after),
+    ]);
+    response.json(
+      pageOf(
+        candidates,
+        ({ total, person }) => [total, person.name, person.id],
+        ({ person, interests }): Suggestion => ({
+          person,
+          reasons: reasonsBetween(mine, interests),
+        }),
+      ),
+    );
+  });
+
+  router.get('/editions/:editionId/hidden', async (request, response) => {
+    response.json({ items: await listHidden(pool, await requireMember(pool, request)) });
+  });
+
+  router.put('/editions/:editionId/hidden/:userId', async (request, response) => {
+    const viewer = await requireMember(pool, request);
+    const { note } = hideRequest.parse(request.body ?? {});
+    const person = orNotFound(await findInDirectory(pool, viewer, idParam(request, 'userId')));
+    await hide(pool, viewer, person.id, note ?? '');
+    live.tellUsers([viewer.userId], 'hidden');
+    response.status(204).end();
+  });
+
+  router.delete('/editions/:editionId/hidden/:userId', async (request, response) => {
+    const viewer = await requireMember(pool, request);
+    await unhide(pool, viewer, idParam(request, 'userId'));
+    live.tellUsers([viewer.userId], 'hidden', 'suggestions');
+    response.status(204).end();
+  });
+
+  return router;
+}
