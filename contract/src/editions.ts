@@ -57,13 +57,14 @@ export const editionDetails = editionFields.refine(
 );
 export type EditionDetails = z.infer<typeof editionDetails>;
 
+export const topicList = z
+  .array(topicName)
+  .max(MAX_TOPICS, `Use at most ${MAX_TOPICS} topics.`)
+  .refine(hasNoRepeatedTopic, 'List each topic once.');
+
 export const newEdition = editionDetails.safeExtend({
   id: id.optional(),
-  topics: z
-    .array(topicName)
-    .max(MAX_TOPICS, `Use at most ${MAX_TOPICS} topics.`)
-    .refine(hasNoRepeatedTopic, 'List each topic once.')
-    .default([]),
+  topics: topicList.default([]),
 });
 export type NewEdition = z.infer<typeof newEdition>;
 

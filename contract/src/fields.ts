@@ -3,12 +3,13 @@ import { z } from 'zod';
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
-/** Text that a person typed: trimmed, in NFC, and at most `max` characters long. */
+/** Text that a person typed: trimmed, in NFC, with one kind of line break. */
 export function text(max: number): z.ZodString {
   return z
     .string('Enter some text.')
     .trim()
     .normalize('NFC')
+    .overwrite((value) => value.replace(/\r\n?/g, '\n'))
     .max(max, `Use at most ${max} characters.`)
     .refine((value) => !UNSTORABLE.test(value), 'Remove the NUL or broken character.');
 }

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '@/styles/tokens';
+
+/** Holds a screen's main actions above the home bar, and above the keyboard while it is open. */
+export function FooterBar(props: ViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.line,
+    backgroundColor: colors.white,
+  },
+});
