@@ -1,0 +1,3 @@
+export type ImageStore = object;
+
+export const phoneImageStore: ImageStore = {};

@@ -1,0 +1,3 @@
+import type { PushGateway } from './push';
+
+export const phonePush: PushGateway = {};

@@ -1,0 +1,35 @@
+import type {
+  CodeGuess,
+  CodeRequest,
+  ProfileChanges,
+  SignIn,
+  User,
+} from '@wellmet/contract/accounts';
+import { api, copyEndpoint } from './base';
+
+export const accountsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    requestCode: build.mutation<null, CodeRequest>({
+      query: (body) => ({ method: 'POST', path: '/auth/request-code', body }),
+    }),
+    verifyCode: build.mutation<SignIn, CodeGuess>({
+      query: (body) => ({ method: 'POST', path: '/auth/verify', body }),
+    }),
+    signOut: build.mutation<null, undefined>({
+      query: () => ({ method: 'POST', path: '/auth/sign-out', patience: 'short' }),
+    }),
+    me: copyEndpoint<User>(build, () => '/me'),
+    editProfile: build.mutation<User, ProfileChanges>({
+      query: (body) => ({ method: 'PATCH', path: '/me', body }),
+    }),
+    uploadPhoto: build.mutation<User, Uint8Array>({
+      query: (body) => ({ method: 'PUT', path: '/me/photo', body, patience: 'long' }),
+    }),
+    removePhoto: build.mutation<User, null>({
+      query: () => ({ method: 'DELETE', path: '/me/photo' }),
+    }),
+    resetConnectCode: build.mutation<User, undefined>({
+      query: () => ({ method: 'POST', path: '/me/connect-code' }),
+    }),
+  }),
+});

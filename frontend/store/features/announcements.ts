@@ -1,0 +1,5 @@
+import type { Feature } from '../types';
+
+export type AnnouncementsState = object;
+
+export const announcements: Feature<AnnouncementsState> = { copies: [], writes: [] };

@@ -1,0 +1,5 @@
+import type { Feature } from '../types';
+
+export type DoorState = object;
+
+export const door: Feature<DoorState> = { copies: [], writes: [] };

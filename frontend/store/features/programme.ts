@@ -1,0 +1,5 @@
+import type { Feature } from '../types';
+
+export type ProgrammeState = object;
+
+export const programme: Feature<ProgrammeState> = { copies: [], writes: [] };

@@ -1,0 +1,41 @@
+import { FEATURES } from '../features';
+import { selectHasNetwork, selectIsOffline } from '../reachability';
+import type { AppThunk } from '../types';
+import { followChange, sync } from './sync';
+
+const PROBE_EVERY_MS = 10_000;
+
+/** Keeps a signed-in phone in touch with the server. Gives the function that hangs up. */
+export function stayConnected(token: string): AppThunk<() => void> {
+  return (dispatch, getState, extra) => {
+    const socket = extra.services.openSocket(extra.services.serverUrl, token);
+    extra.socket = socket;
+    if (!selectHasNetwork(getState())) socket.disconnect();
+
+    socket.on('connect', () => void dispatch(sync()));
+    socket.on('changed', (change) => dispatch(followChange(change)));
+    socket.on('disconnect', (reason) => {
+      // The server hangs up when a sign-in ends, and the sync's 401 then signs the phone out.
+      if (reason === 'io server disconnect') void dispatch(sync());
+    });
+
+    const probe = setInterval(() => {
+      if (!selectHasNetwork(getState())) return;
+      // Socket.IO does not reconnect by itself once the server has turned it away.
+      if (!socket.active) socket.connect();
+      if (selectIsOffline(getState())) void dispatch(sync());
+    }, PROBE_EVERY_MS);
+
+    const stops = FEATURES.map(
+      ({ whileSignedIn }) => whileSignedIn && dispatch(whileSignedIn(socket)),
+    );
+    void dispatch(sync());
+
+    return () => {
+      for (const stop of stops) stop?.();
+      clearInterval(probe);
+      socket.disconnect();
+      extra.socket = undefined;
+    };
+  };
+}
