@@ -1,0 +1,3 @@
+import type { Parts } from '../parts.ts';
+
+export async function startInvitationWorker(_parts: Parts): Promise<void> {}

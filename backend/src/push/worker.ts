@@ -1,0 +1,3 @@
+import type { Parts } from '../parts.ts';
+
+export async function startPushWorker(_parts: Parts): Promise<void> {}

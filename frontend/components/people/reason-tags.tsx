@@ -1,0 +1,45 @@
+import type { Reason } from '@wellmet/contract/reasons';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LinkButton } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Tag } from '@/components/ui/tag';
+import { spacing } from '@/styles/tokens';
+
+const SHOWN_AT_FIRST = 3;
+
+const LOOKS = {
+  complement: { tone: 'blush', icon: 'swap-horizontal' },
+  shared: { tone: 'mint', icon: 'pricetag-outline' },
+} as const;
+
+export function ReasonTags({ reasons }: { reasons: Reason[] }): ReactNode {
+  const { t } = useTranslation();
+  // Holds the reasons and not a flag, because a list reuses this component for other people.
+  const [unfolded, setUnfolded] = useState<Reason[]>();
+  const shown = unfolded === reasons ? reasons : reasons.slice(0, SHOWN_AT_FIRST);
+  if (reasons.length === 0) return null;
+
+  return (
+    <>
+      <Row wrap style={styles.tags}>
+        {shown.map(({ rule, topic }) => (
+          <Tag key={topic} {...LOOKS[rule]} title={t(`reasons.sentence.${rule}`, { topic })} />
+        ))}
+      </Row>
+      {shown.length < reasons.length && (
+        <LinkButton
+          title={t('reasons.more')}
+          onPress={() => setUnfolded(reasons)}
+          style={styles.more}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { gap: spacing.sm - 2 },
+  more: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,4 @@
+export const chat = {
+  empty: 'Nothing here yet',
+  emptyText: 'Requests to connect arrive here.',
+} as const;

@@ -1,0 +1,16 @@
+export const signIn = {
+  tagline: 'Know who to meet, and why.',
+  title: 'Sign in',
+  text: 'We’ll e-mail you a six-digit code. No password needed.',
+  email: 'E-mail',
+  emailExample: 'you@company.com',
+  sendCode: 'Send code',
+  checkMail: 'Check your e-mail',
+  codeSent: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+  code: 'Six-digit code',
+  resend: 'Send a new code',
+  resendIn: 'Ask again in {{seconds}} s',
+  resent: 'A new code is on its way.',
+  otherAddress: 'Use another address',
+  ended: 'Your sign-in has ended. Sign in again.',
+} as const;

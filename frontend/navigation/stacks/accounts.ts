@@ -1,0 +1,13 @@
+import { EditProfileScreen } from '@/screens/accounts/edit-profile-screen';
+import { ProfileScreen } from '@/screens/accounts/profile-screen';
+import { CreateEditionScreen } from '@/screens/editions/create-edition-screen';
+import { MyEventsScreen } from '@/screens/editions/my-events-screen';
+
+export const accountScreens = {
+  anywhere: {
+    MyEvents: MyEventsScreen,
+    CreateEdition: CreateEditionScreen,
+    MyProfile: ProfileScreen,
+    EditProfile: EditProfileScreen,
+  },
+};

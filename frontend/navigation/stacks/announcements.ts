@@ -1,0 +1,4 @@
+export const announcementScreens = {
+  anywhere: {},
+  inEdition: {},
+};

@@ -1,0 +1,4 @@
+export const programmeScreens = {
+  anywhere: {},
+  inEdition: {},
+};
