@@ -1,5 +1,9 @@
 import { firstRow, inTransaction } from '@wellmet/backend/db/query';
 import type { Pool } from 'pg';
+import { seedProgramme } from './programme.ts';
+import { seedDoor } from './door.ts';
+import { seedChat } from './chat.ts';
+import { seedAnnouncements } from './announcements.ts';
 import { seedEditions } from './editions.ts';
 import { seedNetworking } from './networking.ts';
 
@@ -10,5 +14,9 @@ export async function seedOnce(pool: Pool): Promise<void> {
   await inTransaction(pool, async (db) => {
     const demo = await seedEditions(db);
     await seedNetworking(db, demo);
+    await seedProgramme(db, demo);
+    await seedDoor(db, demo);
+    await seedChat(db, demo);
+    await seedAnnouncements(db, demo);
   });
 }

@@ -1,0 +1,3 @@
+import type { ImageStore } from '@/services/image-store';
+
+export const browserImageStore: ImageStore = {};

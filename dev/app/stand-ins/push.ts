@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/services/push';
+
+export function createFakePush(): PushGateway {
+  return {};
+}

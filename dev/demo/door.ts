@@ -1,0 +1,4 @@
+import type { Db } from '@wellmet/backend/db/query';
+import type { Demo } from './editions.ts';
+
+export async function seedDoor(_db: Db, _demo: Demo): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { FakeRoutes } from './routes.ts';
+
+export const announcementRoutes: FakeRoutes = {};
