@@ -1,3 +1,11 @@
+import type { Agenda } from '@wellmet/contract/agenda';
 import type { FakeRoutes } from './routes.ts';
 
-export const programmeRoutes: FakeRoutes = {};
+const NO_AGENDA: Agenda = { sessions: [], rooms: [], tracks: [], map: null };
+
+export const programmeRoutes: FakeRoutes = {
+  'GET /editions/:editionId/agenda': () => NO_AGENDA,
+  'GET /editions/:editionId/schedule': () => ({ items: [] }),
+  'GET /editions/:editionId/sponsors': () => ({ items: [] }),
+  'GET /editions/:editionId/topics': () => ({ items: [] }),
+};

@@ -1,5 +1,6 @@
+import { savedAgenda } from '../saved/agenda';
 import type { Feature } from '../types';
 
 export type ProgrammeState = object;
 
-export const programme: Feature<ProgrammeState> = { copies: [], writes: [] };
+export const programme: Feature<ProgrammeState> = { copies: [savedAgenda], writes: [] };
