@@ -4,6 +4,7 @@ import type { Mail } from '@wellmet/backend/mailer';
 import cors from 'cors';
 import express, { type Router } from 'express';
 import { startMailCatcher } from './mail-catcher.ts';
+import { pushRelayRoutes } from './push-relay.ts';
 
 interface Options {
   port?: number;
@@ -23,7 +24,12 @@ export interface Surroundings {
 export async function startSurroundings(options: Options = {}): Promise<Surroundings> {
   const mailCatcher = await startMailCatcher(options.onMail);
 
-  const app = express().use(cors(), mailCatcher.routes, options.moreRoutes ?? []);
+  const app = express().use(
+    cors(),
+    mailCatcher.routes,
+    pushRelayRoutes(),
+    options.moreRoutes ?? [],
+  );
   const http = app.listen(options.port ?? 0);
   await once(http, 'listening');
   const url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
@@ -33,6 +39,7 @@ export async function startSurroundings(options: Options = {}): Promise<Surround
     environment: {
       SMTP_URL: mailCatcher.smtpUrl,
       MAIL_FROM: 'Wellmet <hello@wellmet.example>',
+      PUSH_URL: url,
       AUTH_SECRET: 'only-for-development-and-tests',
     },
     stop() {

@@ -3,6 +3,7 @@ import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Live } from './live/live.ts';
 import type { Mailer } from './mailer.ts';
+import type { PushSender } from './push/sender.ts';
 import type { Settings } from './settings.ts';
 
 /** What the server is built from: everything that reaches outside the process. */
@@ -11,6 +12,8 @@ export interface Resources {
   log: Logger;
   pool: Pool;
   mailer: Mailer;
+  /** Absent when the operator has set no PUSH_URL. */
+  pushSender?: PushSender;
 }
 
 /** What every feature's routes, socket handlers and workers are handed. */

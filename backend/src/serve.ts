@@ -2,6 +2,7 @@ import { migrate } from './db/migrate.ts';
 import { createPool } from './db/pool.ts';
 import { createLog } from './log.ts';
 import { createMailer } from './mailer.ts';
+import { createPushSender } from './push/sender.ts';
 import { startServer, type RunningServer } from './server.ts';
 import type { Settings } from './settings.ts';
 
@@ -12,7 +13,8 @@ export async function serve(settings: Settings): Promise<RunningServer> {
 
   const pool = createPool(settings.DATABASE_URL, (err) => log.warn({ err }, 'connection lost'));
   const mailer = createMailer(settings);
-  const server = await startServer({ settings, log, pool, mailer });
+  const pushSender = createPushSender(settings);
+  const server = await startServer({ settings, log, pool, mailer, pushSender });
   log.info({ port: server.port }, 'listening');
 
   return {
