@@ -1,10 +1,18 @@
 import type { Profile } from '@wellmet/contract/accounts';
+import type { Interest } from '@wellmet/contract/interests';
 import { TEST_LOGINS } from '../test-logins.ts';
 
 export interface DemoPerson extends Profile {
   email: string;
   offers: string[];
   seeks: string[];
+}
+
+export function interestsOf({ offers, seeks }: DemoPerson): Interest[] {
+  return [
+    ...offers.map((topic): Interest => ({ topic, side: 'offer' })),
+    ...seeks.map((topic): Interest => ({ topic, side: 'seek' })),
+  ];
 }
 
 /** The invented people whom the demo's stories are about. */

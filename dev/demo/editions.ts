@@ -6,7 +6,7 @@ import type { Edition } from '@wellmet/contract/editions';
 import { addDaysToDate, eventDayAt } from '@wellmet/contract/time';
 import { createRandom, type Random } from '../random.ts';
 import { DEMO_INVITE_CODE } from '../test-logins.ts';
-import { CAST, type DemoPerson } from './cast.ts';
+import { CAST, interestsOf, type DemoPerson } from './cast.ts';
 import { inventPerson } from './crowd.ts';
 
 const CROWD_SIZE = 140;
@@ -64,12 +64,9 @@ async function addCrowd(db: Db, random: Random): Promise<DemoUser[]> {
 }
 
 async function fill(db: Db, edition: Edition, users: DemoUser[]): Promise<void> {
-  for (const { id, offers, seeks } of users) {
-    await joinEdition(db, id, edition.id);
-    await replaceInterests(db, id, edition.id, [
-      ...offers.map((topic) => ({ topic, side: 'offer' as const })),
-      ...seeks.map((topic) => ({ topic, side: 'seek' as const })),
-    ]);
+  for (const user of users) {
+    await joinEdition(db, user.id, edition.id);
+    await replaceInterests(db, user.id, edition.id, interestsOf(user));
   }
 }
 

@@ -50,8 +50,11 @@ export async function createSignIn(db: Db, userId: string): Promise<string> {
 export function findCaller(db: Db, token: string): Promise<Caller | undefined> {
   return firstRow<Caller>(
     db,
-    `SELECT user_id AS "userId", id AS "signInId"
-     FROM sign_ins WHERE token_hash = $1 AND expires_at > now()`,
+    {
+      name: 'findCaller',
+      text: `SELECT user_id AS "userId", id AS "signInId"
+             FROM sign_ins WHERE token_hash = $1 AND expires_at > now()`,
+    },
     [hashToken(token)],
   );
 }

@@ -3,17 +3,21 @@ import type { Pool, PoolClient, QueryResultRow } from 'pg';
 /** The pool, or one client inside a transaction. */
 export type Db = Pool | PoolClient;
 
+/** A statement on a hot path takes a name, under which each connection keeps it prepared. */
+type Sql = string | { name: string; text: string };
+
 export async function allRows<Row extends QueryResultRow>(
   db: Db,
-  sql: string,
+  sql: Sql,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  return (await db.query<Row>(sql, values)).rows;
+  const statement = typeof sql === 'string' ? { text: sql } : sql;
+  return (await db.query<Row>({ ...statement, values })).rows;
 }
 
 export async function firstRow<Row extends QueryResultRow>(
   db: Db,
-  sql: string,
+  sql: Sql,
   values: unknown[] = [],
 ): Promise<Row | undefined> {
   return (await allRows<Row>(db, sql, values))[0];
@@ -22,7 +26,7 @@ export async function firstRow<Row extends QueryResultRow>(
 /** For a statement that always gives a row, such as a count or a plain insert. */
 export async function onlyRow<Row extends QueryResultRow>(
   db: Db,
-  sql: string,
+  sql: Sql,
   values: unknown[] = [],
 ): Promise<Row> {
   const row = await firstRow<Row>(db, sql, values);

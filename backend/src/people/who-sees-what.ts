@@ -7,7 +7,8 @@ export const BLOCKED_WITH_VIEWER = `ARRAY(
   UNION ALL SELECT user_id FROM blocks WHERE other_id = $1
 )`;
 
-const SHOWS_PROFILE = `(
+/** Whether the visibility in this row of `users` lets the viewer see more than a name. */
+export const SHOWS_PROFILE = `(
   users.visibility = 'public'
   OR users.id = $1
   OR users.visibility = 'contacts' AND users.id IN (
