@@ -31,7 +31,6 @@ CREATE TABLE memberships (
   invited_search_text text NOT NULL DEFAULT '',
   role member_role NOT NULL DEFAULT 'attendee',
   badge_token text NOT NULL UNIQUE DEFAULT random_token(),
-  checked_in_at timestamptz,
   joined_at timestamptz,
   CHECK ((user_id IS NULL) = (invited_email IS NOT NULL)),
   UNIQUE (edition_id, id),

@@ -56,7 +56,7 @@ export const SIGNED_IN_ROUTES: ((parts: Parts) => Router)[] = [
   exportRoutes,
 ];
 
-export const SOCKET_HANDLERS: ((parts: Parts, socket: PhoneSocket) => void)[] = [handleChat];
+export const SOCKET_HANDLERS: ((parts: Parts) => (socket: PhoneSocket) => void)[] = [handleChat];
 
 export const WORKERS: ((parts: Parts) => Promise<void>)[] = [
   startSignInSweeper,

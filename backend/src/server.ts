@@ -25,7 +25,7 @@ export async function startServer(resources: Resources): Promise<RunningServer> 
 
   const io = createSocketServer(pool);
   const parts: Parts = { ...resources, jobs, live: createLive(io) };
-  io.on('connection', (socket) => SOCKET_HANDLERS.forEach((handle) => handle(parts, socket)));
+  for (const handler of SOCKET_HANDLERS) io.on('connection', handler(parts));
   for (const startWorker of WORKERS) await startWorker(parts);
 
   const http = createServer(createApp(parts));

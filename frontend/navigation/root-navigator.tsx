@@ -26,6 +26,8 @@ const useIsSignedIn = (): boolean => useAppSelector(selectToken) !== undefined;
 const useIsSignedOut = (): boolean => !useIsSignedIn();
 const useHasOpenEdition = (): boolean =>
   useAppSelector((state) => selectOpenEdition(state) !== undefined);
+const useIsOrganizing = (): boolean =>
+  useAppSelector((state) => selectOpenEdition(state)?.role === 'organizer');
 
 // When a group's condition stops holding, the navigator closes its screens.
 const RootStack = createNativeStackNavigator({
@@ -42,7 +44,6 @@ const RootStack = createNativeStackNavigator({
         Home,
         ...accountScreens.anywhere,
         ...programmeScreens.anywhere,
-        ...doorScreens.anywhere,
         ...chatScreens.anywhere,
         ...announcementScreens.anywhere,
         ...importScreens.anywhere,
@@ -59,6 +60,10 @@ const RootStack = createNativeStackNavigator({
         ...importScreens.inEdition,
         ...networkingScreens.inEdition,
       },
+    },
+    Organizing: {
+      if: useIsOrganizing,
+      screens: { ...doorScreens.organizing },
     },
   },
 });

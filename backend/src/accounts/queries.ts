@@ -34,9 +34,19 @@ export async function updateProfile(
   return onlyRow<User>(
     db,
     `UPDATE users
-     SET name = $2, title = $3, company = $4, bio = $5, visibility = $6, search_text = $7
+     SET name = $2, title = $3, company = $4, bio = $5, visibility = $6,
+       search_text = $7, badge_search_text = $8
      WHERE id = $1 RETURNING ${USER_COLUMNS}`,
-    [userId, name, title, company, bio, visibility, foldForSearch(`${name} ${title} ${company}`)],
+    [
+      userId,
+      name,
+      title,
+      company,
+      bio,
+      visibility,
+      foldForSearch(`${name} ${title} ${company}`),
+      foldForSearch(`${name} ${company}`),
+    ],
   );
 }
 

@@ -1,4 +1,6 @@
 import type { PhoneSocket } from '../live/socket-server.ts';
 import type { Parts } from '../parts.ts';
 
-export function handleChat(_parts: Parts, _socket: PhoneSocket): void {}
+export function handleChat(_parts: Parts): (socket: PhoneSocket) => void {
+  return () => undefined;
+}

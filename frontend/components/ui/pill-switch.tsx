@@ -17,6 +17,8 @@ interface Props<Value> {
   value: Value | undefined;
   /** Called for the chosen option too. */
   onPress: (value: Value) => void;
+  /** For many options on one line: they keep only the padding that is left over. */
+  dense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,7 +37,13 @@ export function PillSwitch<Value extends string>(props: Props<Value>): ReactNode
             onPress={() => props.onPress(value)}
             style={styles.option}
           >
-            <View style={[styles.pill, { backgroundColor: colors[ground] }]}>
+            <View
+              style={[
+                styles.pill,
+                props.dense && styles.dense,
+                { backgroundColor: colors[ground] },
+              ]}
+            >
               <Text preset="captionStrong" color={text} centered>
                 {title}
               </Text>
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.sand,
   },
+  dense: { paddingHorizontal: spacing.xs / 2 },
   option: { flexGrow: 1 },
   pill: {
     minHeight: sizes.chip,

@@ -1,6 +1,6 @@
 import { AccessListScreen } from '@/screens/attendees/access-list-screen';
 
 export const doorScreens = {
-  anywhere: {},
-  inEdition: { AccessList: AccessListScreen },
+  inEdition: {},
+  organizing: { AccessList: AccessListScreen },
 };

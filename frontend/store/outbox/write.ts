@@ -95,7 +95,7 @@ export function customWrite<Input, Result>(
   });
 }
 
-interface Mutation<Input, Result> {
+export interface Mutation<Input, Result> {
   initiate: (
     input: Input,
     options: { track: false },
