@@ -1,4 +1,8 @@
+import { AnnouncementScreen } from '@/screens/announcements/announcement-screen';
+import { AnnouncementsScreen } from '@/screens/announcements/announcements-screen';
+import { NewAnnouncementScreen } from '@/screens/announcements/new-announcement-screen';
+
 export const announcementScreens = {
-  anywhere: {},
-  inEdition: {},
+  anywhere: { Announcement: AnnouncementScreen },
+  inEdition: { Announcements: AnnouncementsScreen, NewAnnouncement: NewAnnouncementScreen },
 };
