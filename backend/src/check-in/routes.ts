@@ -1,6 +1,48 @@
+import { scanBatch } from '@wellmet/contract/check-in';
 import { Router } from 'express';
+import { inTransaction } from '../db/query.ts';
+import { orNotFound } from '../http/errors.ts';
+import { idParam, requireMember, requireOrganizer } from '../http/guards.ts';
+import { tellDoorsSoon, tellOrganizers } from '../memberships/tell-organizers.ts';
 import type { Parts } from '../parts.ts';
+import { findBadge } from './queries.ts';
+import { readRoster } from './roster.ts';
+import { judgeScans } from './scanning.ts';
+import { undoScan } from './undo.ts';
 
-export function checkInRoutes(_parts: Parts): Router {
-  return Router();
+export function checkInRoutes(parts: Parts): Router {
+  const { pool, live } = parts;
+  const router = Router();
+
+  router.get('/editions/:editionId/badge', async (request, response) => {
+    const { membershipId } = await requireMember(pool, request);
+    response.json(orNotFound(await findBadge(pool, membershipId)));
+  });
+
+  router.get('/editions/:editionId/roster', async (request, response) => {
+    const { editionId } = await requireOrganizer(pool, request);
+    const roster = await readRoster(pool, editionId, request.get('If-None-Match'));
+    if (roster) response.set('ETag', roster.etag).type('json').send(roster.json);
+    else response.status(304).end();
+  });
+
+  router.post('/editions/:editionId/scans', async (request, response) => {
+    const scanner = await requireOrganizer(pool, request);
+    const { scans } = scanBatch.parse(request.body);
+    const { results, enteredUserIds } = await judgeScans(pool, scanner, scans);
+    live.tellUsers(enteredUserIds, 'badge');
+    tellDoorsSoon(parts, scanner.editionId);
+    response.json({ items: results });
+  });
+
+  router.delete('/editions/:editionId/scans/:scanId', async (request, response) => {
+    const { editionId } = await requireOrganizer(pool, request);
+    const scanId = idParam(request, 'scanId');
+    const userIds = await inTransaction(pool, (db) => undoScan(db, editionId, scanId));
+    live.tellUsers(userIds, 'badge');
+    await tellOrganizers(parts, editionId, 'roster');
+    response.status(204).end();
+  });
+
+  return router;
 }

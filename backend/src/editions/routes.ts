@@ -1,10 +1,10 @@
 import { joinRequest, newEdition, type EditionPreview } from '@wellmet/contract/editions';
 import { Router, type Request } from 'express';
-import { listContactIds } from '../contacts/queries.ts';
 import { inTransaction } from '../db/query.ts';
 import { Refusal } from '../http/errors.ts';
 import { callerOf, requireMember } from '../http/guards.ts';
 import { createRateLimit, HOUR_SECONDS } from '../http/rate-limit.ts';
+import { tellOfArrival, tellOfDeparture } from '../memberships/comings-and-goings.ts';
 import { refuseIfLastOrganizer } from '../memberships/last-organizer.ts';
 import { deleteMembership } from '../memberships/queries.ts';
 import type { Parts } from '../parts.ts';
@@ -53,7 +53,7 @@ export function editionRoutes(parts: Parts): Router {
     const { userId } = callerOf(request);
     const { id } = await editionNamedByCode(request);
     const edition = await inTransaction(pool, (db) => joinEdition(db, userId, id));
-    live.addToEdition(userId, id);
+    tellOfArrival(parts, userId, id);
     response.json(edition);
   });
 
@@ -63,8 +63,7 @@ export function editionRoutes(parts: Parts): Router {
       await refuseIfLastOrganizer(db, userId, editionId);
       await deleteMembership(db, membershipId);
     });
-    live.removeFromEdition(userId, editionId);
-    live.tellUsers(await listContactIds(pool, userId), 'contacts');
+    await tellOfDeparture(parts, userId, editionId);
     response.status(204).end();
   });
 

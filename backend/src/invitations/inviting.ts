@@ -3,8 +3,9 @@ import type PgBoss from 'pg-boss';
 import type { Db } from '../db/query.ts';
 import { lockEdition } from '../editions/queries.ts';
 import type { Member } from '../memberships/queries.ts';
+import type { Parts } from '../parts.ts';
 import { insertMails } from './mail-queries.ts';
-import { insertInvitations } from './queries.ts';
+import { insertInvitations, listInvitedUserIds } from './queries.ts';
 import { wakeInvitationWorker } from './worker.ts';
 
 /**
@@ -23,4 +24,9 @@ export async function inviteMany(
   await insertMails(db, organizer.userId, membershipIds);
   await wakeInvitationWorker(db, jobs);
   return membershipIds;
+}
+
+/** Call after the commit, so that anyone who has the app open sees their invitation at once. */
+export async function tellInvited({ pool, live }: Parts, membershipIds: string[]): Promise<void> {
+  live.tellUsers(await listInvitedUserIds(pool, membershipIds), 'invitations');
 }

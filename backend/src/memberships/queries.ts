@@ -46,6 +46,21 @@ export async function isBarred(db: Db, userId: string, editionId: string): Promi
   return bar !== undefined;
 }
 
+export async function insertBar(db: Db, userId: string, editionId: string): Promise<void> {
+  await db.query(
+    'INSERT INTO barred_members (user_id, edition_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [userId, editionId],
+  );
+}
+
+export async function liftBar(db: Db, email: string, editionId: string): Promise<void> {
+  await db.query(
+    `DELETE FROM barred_members
+     WHERE user_id = (SELECT id FROM users WHERE email = $1) AND edition_id = $2`,
+    [email, editionId],
+  );
+}
+
 /** Turns an invitation to the user's address into their membership, with its access and scans. */
 export async function claimInvitation(db: Db, userId: string, editionId: string): Promise<void> {
   await db.query(
@@ -73,4 +88,9 @@ export async function insertMembership(
 
 export async function deleteMembership(db: Db, membershipId: string): Promise<void> {
   await db.query('DELETE FROM memberships WHERE id = $1', [membershipId]);
+}
+
+/** Sends the person to the doors again, after a change that leaves no trace in their own rows. */
+export async function markChanged(db: Db, membershipId: string): Promise<void> {
+  await db.query('UPDATE memberships SET changed_in = DEFAULT WHERE id = $1', [membershipId]);
 }
