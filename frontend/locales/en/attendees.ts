@@ -1,1 +1,78 @@
-export const attendees = {} as const;
+export const attendees = {
+  search: 'Search name, company or e-mail',
+  import: 'Import',
+  invited: 'Invited',
+  invitedText:
+    'They have not joined yet. You can still check them in by name and put them on access lists.',
+  filters: {
+    all: 'All',
+    'checked-in': 'Checked in',
+    'not-yet': 'Not yet',
+    invited: 'Invited',
+    organizers: 'Organizers',
+  },
+  empty: {
+    all: 'Nobody is on the list',
+    'checked-in': 'Nobody has checked in yet',
+    'not-yet': 'Everyone has checked in',
+    invited: 'No invitation is open',
+    organizers: 'There is no organizer',
+  },
+  emptyText: 'People appear here when they join with the invite code, or when you add them.',
+  emptyFilterText: 'The filter leaves out everyone else.',
+  showAll: 'Show everyone',
+  checkIn: 'Check in at the entrance',
+  add: {
+    title: 'Add by e-mail',
+    email: 'E-mail',
+    name: 'Name (optional)',
+    nameHint: 'Lets you find them at the door before they have joined.',
+    company: 'Company (optional)',
+    confirm: 'Send invitation',
+    done: '{{email}} is invited',
+    alreadyListed: '{{email}} is on the list already',
+  },
+  make: {
+    organizer: {
+      action: 'Make organizer',
+      question: 'Make {{name}} an organizer?',
+      text: 'Organizers are equals. They will see everyone’s name, company, e-mail address and check-ins, and can change or remove anything, you included.',
+    },
+    attendee: {
+      action: 'Remove organizer role',
+      question: 'Make {{name}} an attendee?',
+      text: 'They stay in the event. The organizer side closes for them, and the attendee list is erased from their phone.',
+    },
+  },
+  remove: {
+    member: {
+      action: 'Remove from event',
+      question: 'Remove {{name}} from the event?',
+      text: 'Their badge stops working and their check-ins are deleted. They cannot rejoin until an organizer adds them by e-mail. They keep their contacts.',
+    },
+    invitation: {
+      action: 'Withdraw invitation',
+      question: 'Withdraw the invitation to {{name}}?',
+      text: 'They leave this list and every access list, and their check-ins are deleted.',
+    },
+  },
+  access: {
+    title: 'Access list',
+    count_zero: 'Nobody is on the list, so nobody gets in.',
+    count_one: '{{count, number}} person can get in.',
+    count_other: '{{count, number}} people can get in.',
+    everyone: 'Everyone',
+    listed: 'On the list',
+    empty: 'Nobody is on the list yet',
+    emptyText: 'Tick the people who may come in.',
+    waitingToAdd: 'Waiting to send: add to the list',
+    waitingToRemove: 'Waiting to send: take off the list',
+  },
+  unsent: {
+    add: 'Invite {{email}}',
+    make: { organizer: 'Make {{name}} an organizer', attendee: 'Make {{name}} an attendee' },
+    remove: 'Remove {{name}} from the event',
+    allow: 'Put {{name}} on an access list',
+    revoke: 'Take {{name}} off an access list',
+  },
+} as const;
