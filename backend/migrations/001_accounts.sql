@@ -9,6 +9,8 @@ CREATE FUNCTION random_token() RETURNS text
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- A short second key, by which suggestions are totalled. It never leaves the server.
+  number integer GENERATED ALWAYS AS IDENTITY,
   email text NOT NULL UNIQUE CHECK (email = lower(email)),
   name text COLLATE "und-x-icu" NOT NULL DEFAULT '',
   title text NOT NULL DEFAULT '',
@@ -20,8 +22,10 @@ CREATE TABLE users (
   badge_search_text text NOT NULL DEFAULT '',
   visibility visibility NOT NULL DEFAULT 'nobody',
   connect_code text NOT NULL UNIQUE DEFAULT random_token(),
-  created_at timestamptz NOT NULL DEFAULT now()
+  created_at timestamptz NOT NULL DEFAULT now(),
+  UNIQUE (number, id) INCLUDE (name, visibility)
 );
+CREATE INDEX users_by_name ON users (name, id) INCLUDE (search_text, visibility);
 CREATE INDEX users_search ON users USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE sign_in_codes (

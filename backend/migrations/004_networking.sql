@@ -3,15 +3,17 @@ CREATE TYPE connection_status AS ENUM ('pending', 'accepted', 'declined');
 
 CREATE TABLE interests (
   user_id uuid NOT NULL,
+  user_number integer NOT NULL,
   edition_id uuid NOT NULL,
   topic_id integer NOT NULL,
   side interest_side NOT NULL,
   PRIMARY KEY (user_id, edition_id, topic_id),
   FOREIGN KEY (user_id, edition_id) REFERENCES memberships (user_id, edition_id) ON DELETE CASCADE,
+  FOREIGN KEY (user_number, user_id) REFERENCES users (number, id) ON DELETE CASCADE,
   FOREIGN KEY (edition_id, topic_id) REFERENCES topics (edition_id, id) ON DELETE CASCADE
 );
 -- Suggestions are totalled from this index alone.
-CREATE INDEX interests_by_topic ON interests (topic_id) INCLUDE (side, user_id);
+CREATE INDEX interests_by_topic ON interests (topic_id, side, user_number);
 
 CREATE TABLE hidden_suggestions (
   user_id uuid NOT NULL,

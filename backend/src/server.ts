@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import PgBoss from 'pg-boss';
+import { forJobs } from './db/query.ts';
 import { SOCKET_HANDLERS, WORKERS } from './features.ts';
 import { createApp } from './http/app.ts';
 import { createLive } from './live/live.ts';
@@ -19,7 +20,7 @@ export interface RunningServer {
 export async function startServer(resources: Resources): Promise<RunningServer> {
   const { settings, log, pool } = resources;
 
-  const jobs = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  const jobs = new PgBoss({ db: forJobs(pool) });
   jobs.on('error', (err) => log.warn({ err }, 'job queue failed'));
   await jobs.start();
 

@@ -1,44 +1,62 @@
 import type { Contact, ContactChanges } from '@wellmet/contract/contacts';
 import { fromTheOtherSide } from '@wellmet/contract/reasons';
 import { allRows, type Db } from '../db/query.ts';
-import { EDITION_SUMMARY_JSON } from '../editions/queries.ts';
+import { listSummaries } from '../editions/queries.ts';
 import { nameOnlyPerson, SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
+
+// What both kinds of entry take from the user's own side.
+const OWN_COLUMNS = `mine.other_id, mine.edition_id, mine.note, mine.follow_up, mine.share_email`;
+
+const CONNECTED = `
+  SELECT ${OWN_COLUMNS}, seen.name, seen.person, connections.reasons,
+    connections.note AS request_note, connections.requester_id = $1 AS requested_by_me,
+    connections.accepted_at,
+    (SELECT email FROM users WHERE id = theirs.user_id AND theirs.share_email),
+    ARRAY(
+      SELECT edition_id FROM memberships
+      WHERE user_id = seen.id AND seen.shows_profile
+        AND edition_id IN (SELECT edition_id FROM memberships WHERE user_id = $1) IS TRUE
+      ORDER BY edition_id
+    ) AS shared_edition_ids
+  FROM contacts mine
+  JOIN connections ON connections.id = mine.connection_id
+  JOIN contacts theirs ON theirs.user_id = mine.other_id AND theirs.other_id = $1
+  JOIN ${SEEN_BY_VIEWER} seen ON seen.id = mine.other_id
+  WHERE mine.user_id = $1`;
+
+const ENDED = `
+  SELECT ${OWN_COLUMNS}, name_when_ended, ${nameOnlyPerson('other_id', 'name_when_ended')},
+    '[]', '', false, NULL, NULL, '{}'
+  FROM contacts mine
+  WHERE mine.user_id = $1 AND connection_id IS NULL`;
 
 /** The user's contacts, newest edition first and then by name; or only the one with `otherId`. */
 export async function listContacts(db: Db, userId: string, otherId?: string): Promise<Contact[]> {
-  const contacts = await allRows<Contact>(
+  const entries = await allRows<Omit<Contact, 'editionMet'> & { editionId: string }>(
     db,
-    `SELECT
-       coalesce(seen.person, ${nameOnlyPerson('mine.other_id', 'mine.name_when_ended')}) AS person,
-       ${EDITION_SUMMARY_JSON} AS "editionMet",
-       coalesce(connections.reasons, '[]') AS reasons,
-       coalesce(connections.note, '') AS "requestNote",
-       coalesce(connections.requester_id = $1, false) AS "requestedByMe",
-       connections.accepted_at AS "connectedAt",
-       threads.id AS "threadId",
-       mine.note, mine.follow_up AS "followUp", mine.share_email AS "shareEmail",
-       (SELECT email FROM users WHERE id = theirs.user_id AND theirs.share_email) AS email,
-       ARRAY(
-         SELECT edition_id FROM memberships
-         WHERE user_id = seen.id AND seen.shows_profile
-           AND edition_id = ANY (ARRAY(SELECT edition_id FROM memberships WHERE user_id = $1))
-         ORDER BY edition_id
-       ) AS "sharedEditionIds",
-       mine.connection_id IS NULL AS ended
-     FROM contacts mine
-     JOIN editions ON editions.id = mine.edition_id
-     LEFT JOIN connections ON connections.id = mine.connection_id
-     LEFT JOIN contacts theirs ON theirs.connection_id = mine.connection_id AND theirs.other_id = $1
-     LEFT JOIN ${SEEN_BY_VIEWER} seen ON seen.id = theirs.user_id
-     LEFT JOIN threads ON threads.first_user_id = least($1, mine.other_id)
-       AND threads.second_user_id = greatest($1, mine.other_id)
-     WHERE mine.user_id = $1 AND ($2::uuid IS NULL OR mine.other_id = $2)
-     ORDER BY editions.start_date DESC, editions.id,
-       coalesce(seen.name, mine.name_when_ended), mine.other_id`,
+    `SELECT person, edition_id AS "editionId", reasons, request_note AS "requestNote",
+       requested_by_me AS "requestedByMe", accepted_at AS "connectedAt",
+       note, follow_up AS "followUp", share_email AS "shareEmail", email,
+       to_json(shared_edition_ids) AS "sharedEditionIds", accepted_at IS NULL AS ended,
+       (
+         SELECT id FROM threads
+         WHERE first_user_id = least($1, other_id) AND second_user_id = greatest($1, other_id)
+       ) AS "threadId"
+     FROM (${CONNECTED} UNION ALL ${ENDED}) entries
+     WHERE $2::uuid IS NULL OR other_id = $2
+     ORDER BY name, other_id`,
     [userId, otherId],
   );
-  return contacts.map((contact) =>
-    contact.requestedByMe ? contact : { ...contact, reasons: fromTheOtherSide(contact.reasons) },
+  const editions = await listSummaries(db, [...new Set(entries.map(({ editionId }) => editionId))]);
+
+  return editions.flatMap((editionMet) =>
+    entries
+      .filter(({ editionId }) => editionId === editionMet.id)
+      .map((entry) => ({
+        ...entry,
+        editionMet,
+        reasons: entry.requestedByMe ? entry.reasons : fromTheOtherSide(entry.reasons),
+      })),
   );
 }
 

@@ -9,12 +9,21 @@ types.setTypeParser(DATE, (text) => text);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
 
+const SESSION_SETTINGS = [
+  // Compiling a plan or starting workers takes longer than any of our queries runs.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default assumes a spinning disk, and so reads whole tables where an index is quicker.
+  'random_page_cost=1.1',
+  // Sorts the largest edition in memory.
+  'work_mem=16MB',
+];
+
 export function createPool(databaseUrl: string, onLost: (error: Error) => void): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
-    // Compiling a plan takes longer than any of our queries runs.
-    options: '-c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types,
   });
   // A dropped connection is an event on the pool while idle and on the client while in use.

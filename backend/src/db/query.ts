@@ -1,4 +1,5 @@
 import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import type PgBoss from 'pg-boss';
 
 /** The pool, or one client inside a transaction. */
 export type Db = Pool | PoolClient;
@@ -50,4 +51,9 @@ export async function inTransaction<Result>(
   } finally {
     client.release();
   }
+}
+
+/** Lets the job queue run its SQL on the pool, or inside one of our transactions. */
+export function forJobs(db: Db): PgBoss.Db {
+  return { executeSql: (text, values) => db.query(text, values) };
 }

@@ -1,4 +1,9 @@
-import type { Edition, EditionPreview, NewEdition } from '@wellmet/contract/editions';
+import type {
+  Edition,
+  EditionPreview,
+  EditionSummary,
+  NewEdition,
+} from '@wellmet/contract/editions';
 import { allRows, firstRow, type Db } from '../db/query.ts';
 
 /** The contract's EditionSummary, for a query that joins `editions`. */
@@ -41,6 +46,17 @@ export async function findEdition(
   editionId: string,
 ): Promise<Edition | undefined> {
   return (await listEditions(db, userId, editionId))[0];
+}
+
+/** Newest first. */
+export async function listSummaries(db: Db, editionIds: string[]): Promise<EditionSummary[]> {
+  const rows = await allRows<{ summary: EditionSummary }>(
+    db,
+    `SELECT ${EDITION_SUMMARY_JSON} AS summary
+     FROM editions WHERE id = ANY ($1) ORDER BY start_date DESC, id`,
+    [editionIds],
+  );
+  return rows.map(({ summary }) => summary);
 }
 
 export function findByInviteCode(db: Db, inviteCode: string): Promise<EditionPreview | undefined> {

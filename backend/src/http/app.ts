@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
@@ -28,12 +29,18 @@ const forbidCaching: RequestHandler = (_request, response, next) => {
   next();
 };
 
+// The quickest levels: JSON shrinks almost as far, in a third of the time.
+const compress = compression({
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+});
+
 export function createApp(parts: Parts): Express {
   const { settings, log, pool } = parts;
   const app = express();
 
   app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
-  app.use(logRequests(log), helmet(), compression(), forbidCaching);
+  app.use(logRequests(log), helmet(), compress, forbidCaching);
   if (settings.ALLOWED_ORIGIN) {
     app.use(
       cors({ origin: settings.ALLOWED_ORIGIN, exposedHeaders: ['ETag', 'Date'], maxAge: 600 }),

@@ -28,9 +28,10 @@ export async function replaceInterests(
     editionId,
   ]);
   await db.query(
-    `INSERT INTO interests (user_id, edition_id, topic_id, side)
-     SELECT $1, topics.edition_id, topics.id, chosen.side
+    `INSERT INTO interests (user_id, user_number, edition_id, topic_id, side)
+     SELECT users.id, users.number, topics.edition_id, topics.id, chosen.side
      FROM json_to_recordset($3) AS chosen (topic text, side interest_side)
+     JOIN users ON users.id = $1
      JOIN topics ON topics.edition_id = $2
        AND lower(topics.name) = lower(chosen.topic COLLATE "und-x-icu")`,
     [userId, editionId, JSON.stringify(interests)],

@@ -3,7 +3,7 @@ import { allRows, firstRow, type Db } from '../db/query.ts';
 import { likePatterns } from '../db/search.ts';
 import { PAGE_LIMIT } from '../http/paging.ts';
 import type { Member } from '../memberships/queries.ts';
-import { NAME_KNOWN_TO_VIEWER, SEEN_BY_VIEWER } from './who-sees-what.ts';
+import { NAME_KNOWN_TO_VIEWER, personWithId, SEEN_BY_VIEWER } from './who-sees-what.ts';
 
 /** The fellow members whose profile the viewer ($1) may see in an edition ($2). */
 const DIRECTORY = `${SEEN_BY_VIEWER} seen
@@ -19,7 +19,7 @@ export async function searchDirectory(
   const patterns = likePatterns(query);
   const rows = await allRows<{ person: Person }>(
     db,
-    `SELECT seen.person FROM ${DIRECTORY}
+    `SELECT ${personWithId('seen.id')} FROM ${DIRECTORY}
      WHERE seen.search_text LIKE $3 AND seen.search_text LIKE ALL ($4)
        AND ($5::text IS NULL OR (seen.name, seen.id) > ($5, $6))
      ORDER BY seen.name, seen.id

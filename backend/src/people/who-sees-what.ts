@@ -28,7 +28,7 @@ export function nameOnlyPerson(idColumn: string, nameColumn: string): string {
  * name at least; a shared edition earns nothing, so those queries also ask for `shows_profile`.
  */
 export const SEEN_BY_VIEWER = `(
-  SELECT users.id, users.name, users.search_text, ${SHOWS_PROFILE} AS shows_profile,
+  SELECT users.id, users.number, users.name, users.search_text, ${SHOWS_PROFILE} AS shows_profile,
     CASE WHEN ${SHOWS_PROFILE}
       THEN json_build_object('id', users.id, 'name', users.name, 'title', users.title,
         'company', users.company, 'bio', users.bio, 'photoUrl', '/images/' || users.photo_id,
@@ -38,6 +38,11 @@ export const SEEN_BY_VIEWER = `(
   FROM users
   WHERE users.id <> ALL (${BLOCKED_WITH_VIEWER})
 )`;
+
+/** A `person` column on its own, so that the rest of a query can be answered from an index. */
+export function personWithId(idColumn: string): string {
+  return `(SELECT person FROM ${SEEN_BY_VIEWER} described WHERE described.id = ${idColumn})`;
+}
 
 /** For looking `seen` up by id alone: even a public profile is closed to a total stranger. */
 export const HAS_TIE_TO_VIEWER = `(

@@ -60,8 +60,8 @@ function plainReading(mine, people) {
 
 async function insertInterests(edition, userId, interests) {
   await sql(
-    `INSERT INTO interests (user_id, edition_id, topic_id, side)
-     SELECT $1, edition_id, id, value::interest_side
+    `INSERT INTO interests (user_id, user_number, edition_id, topic_id, side)
+     SELECT $1, (SELECT number FROM users WHERE id = $1), edition_id, id, value::interest_side
      FROM topics JOIN json_each_text($3) ON key = name WHERE edition_id = $2`,
     [userId, edition.id, JSON.stringify(interests)],
   );

@@ -1,77 +1,67 @@
-import type { Interest, Side } from '@wellmet/contract/interests';
+import type { Side } from '@wellmet/contract/interests';
 import type { Person } from '@wellmet/contract/people';
-import type { Direction, SuggestionFilters } from '@wellmet/contract/suggestions';
 import { allRows, type Db } from '../db/query.ts';
 import { PAGE_LIMIT } from '../http/paging.ts';
 import type { Member } from '../memberships/queries.ts';
-import { SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
+import { personWithId, SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
 
-const THEIR_SIDE: Record<Direction, Side> = {
-  'offers-what-i-seek': 'offer',
-  'seeks-what-i-offer': 'seek',
-};
-
-interface Candidate {
-  /** Decides the order, and never leaves the server as a field. */
-  total: number;
-  person: Person;
-  interests: Interest[];
+/** Everyone who declared one side of one of the viewer's topics. */
+export interface Declarers {
+  topic: string;
+  mySide: Side;
+  theirSide: Side;
+  userNumbers: Int32Array;
 }
 
-/**
- * One page of the matching rule's order. Totals come from the interests alone and are sorted
- * first, so that profiles are read only down to the total at which the page ends.
- */
-export function listCandidates(
+function unpackIntegers(bytes: Buffer): Int32Array {
+  return new Int32Array(bytes.length / 4).map((_, index) => bytes.readInt32BE(index * 4));
+}
+
+// The numbers travel as bytes: writing 100,000 of them as text takes longer than finding them.
+export async function listDeclarers(db: Db, viewer: Member): Promise<Declarers[]> {
+  const rows = await allRows<Omit<Declarers, 'userNumbers'> & { packed: Buffer }>(
+    db,
+    {
+      name: 'listDeclarers',
+      text: `
+        SELECT topics.name AS topic, mine.side AS "mySide", their_side AS "theirSide", (
+          SELECT coalesce(string_agg(int4send(user_number), ''), '')
+          FROM interests WHERE topic_id = mine.topic_id AND side = their_side
+        ) AS packed
+        FROM interests mine
+        JOIN topics ON topics.id = mine.topic_id
+        CROSS JOIN unnest('{offer, seek}'::interest_side[]) AS their_side
+        WHERE mine.user_id = $1 AND mine.edition_id = $2`,
+    },
+    [viewer.userId, viewer.editionId],
+  );
+  return rows.map(({ packed, ...row }) => ({ ...row, userNumbers: unpackIntegers(packed) }));
+}
+
+/** Of these people, a page of those who may be suggested to the viewer, by name and then id. */
+export function listSuggestible(
   db: Db,
   viewer: Member,
-  { topic, direction }: SuggestionFilters,
-  after?: [total: number, name: string, id: string],
-): Promise<Candidate[]> {
-  return allRows<Candidate>(
+  userNumbers: number[],
+  after?: { name: string; id: string },
+): Promise<{ number: number; person: Person }[]> {
+  // Inside a subquery the array is hidden from the planner, which would else study every element.
+  return allRows(
     db,
-    `WITH totals AS (
-       SELECT theirs.user_id, sum(CASE WHEN theirs.side = mine.side THEN 1 ELSE 2 END) AS total
-       FROM interests mine JOIN interests theirs USING (topic_id)
-       WHERE mine.user_id = $1 AND mine.edition_id = $2
-       GROUP BY theirs.user_id
-       HAVING ($3::text IS NULL AND $4::interest_side IS NULL) OR bool_or(
-         ($3 IS NULL OR topic_id = (
-           SELECT id FROM topics
-           WHERE edition_id = $2 AND lower(name) = lower($3 COLLATE "und-x-icu")
-         ))
-         AND ($4 IS NULL OR theirs.side = $4 AND mine.side <> $4)
-       )
-       ORDER BY total DESC
-     ),
-     page AS (
-       SELECT totals.total, seen.id
-       FROM totals JOIN ${SEEN_BY_VIEWER} seen ON seen.id = totals.user_id
-       WHERE seen.shows_profile AND seen.id <> $1
-         AND seen.id <> ALL (ARRAY(
-           SELECT other_id FROM hidden_suggestions WHERE user_id = $1 AND edition_id = $2
-         ))
-         AND ($5::integer IS NULL OR totals.total <= $5)
-         AND ($5 IS NULL OR totals.total < $5 OR (seen.name, seen.id) > ($6, $7))
-       ORDER BY totals.total DESC, seen.name, seen.id
-       LIMIT $8
-     )
-     SELECT page.total, seen.person, (
-       SELECT json_agg(json_build_object('topic', topics.name, 'side', interests.side))
-       FROM interests JOIN topics ON topics.id = interests.topic_id
-       WHERE interests.user_id = page.id AND interests.edition_id = $2
-     ) AS interests
-     FROM page JOIN ${SEEN_BY_VIEWER} seen USING (id)
-     ORDER BY page.total DESC, seen.name, seen.id`,
-    [
-      viewer.userId,
-      viewer.editionId,
-      topic,
-      direction && THEIR_SIDE[direction],
-      after?.[0],
-      after?.[1],
-      after?.[2],
-      PAGE_LIMIT,
-    ],
+    {
+      name: 'listSuggestible',
+      text: `
+        SELECT seen.number, ${personWithId('seen.id')}
+        FROM ${SEEN_BY_VIEWER} seen
+        WHERE seen.number = ANY ((SELECT $3::integer[])::integer[])
+          AND seen.shows_profile AND seen.id <> $1
+          AND seen.id <> ALL (ARRAY(
+            SELECT other_id FROM hidden_suggestions WHERE user_id = $1 AND edition_id = $2
+          ))
+          AND ($4::text IS NULL OR (seen.name, seen.id) > ($4, $5))
+        ORDER BY seen.name, seen.id
+        LIMIT ${PAGE_LIMIT}`,
+    },
+    [viewer.userId, viewer.editionId, userNumbers, after?.name, after?.id],
   );
 }

@@ -1,18 +1,18 @@
 import { id, text } from '@wellmet/contract/fields';
-import { reasonsBetween } from '@wellmet/contract/reasons';
 import { hideRequest, suggestionQuery, type Suggestion } from '@wellmet/contract/suggestions';
 import { Router } from 'express';
 import { z } from 'zod';
 import { orNotFound } from '../http/errors.ts';
 import { idParam, requireMember } from '../http/guards.ts';
 import { pageOf, readCursor } from '../http/paging.ts';
-import { listInterests } from '../interests/queries.ts';
 import type { Parts } from '../parts.ts';
 import { findInDirectory } from '../people/queries.ts';
 import { hide, listHidden, unhide } from './hidden-queries.ts';
-import { listCandidates } from './queries.ts';
+import { suggest } from './matching-rule.ts';
 
-const sortKey = z.tuple([z.int32(), text(500), id]);
+const sortKey = z
+  .tuple([z.int32(), text(500), id])
+  .transform(([total, name, userId]) => ({ total, name, id: userId }));
 
 export function suggestionRoutes({ pool, live }: Parts): Router {
   const router = Router();
@@ -20,19 +20,12 @@ export function suggestionRoutes({ pool, live }: Parts): Router {
   router.get('/editions/:editionId/suggestions', async (request, response) => {
     const viewer = await requireMember(pool, request);
     const { cursor, ...filters } = suggestionQuery.parse(request.query);
-    const after = readCursor(cursor, sortKey);
-    const [mine, candidates] = await Promise.all([
-      listInterests(pool, viewer.userId, viewer.editionId),
-      listCandidates(pool, viewer, filters, after),
-    ]);
+    const ranked = await suggest(pool, viewer, filters, readCursor(cursor, sortKey));
     response.json(
       pageOf(
-        candidates,
+        ranked,
         ({ total, person }) => [total, person.name, person.id],
-        ({ person, interests }): Suggestion => ({
-          person,
-          reasons: reasonsBetween(mine, interests),
-        }),
+        ({ person, reasons }): Suggestion => ({ person, reasons }),
       ),
     );
   });
