@@ -6,15 +6,15 @@ import type { ImageStore } from './image-store';
 import type { PushGateway } from './push';
 import type { Scanner } from './scanner';
 import type { OpenSocket } from './socket';
-import type { Storage } from './storage';
-import type { Vault } from './vault';
+import type { KeyValueStorage, Storage } from './storage';
 
 /** Everything outside the app that a test or a preview has to be able to stand in for. */
 export interface Services {
   serverUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   openSocket: OpenSocket;
-  vault: Vault;
+  /** For secrets. */
+  vault: KeyValueStorage;
   storage: Storage;
   connectivity: Connectivity;
   scanner: Scanner;

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import type { Services } from '@/services/services';
+import { VAULT_KEYS } from './account';
 import { api } from './api/base';
 import { createRootReducer } from './root-reducer';
 import { signedIn, signedOut } from './sign-in';
@@ -17,7 +18,7 @@ export interface OpenedStore {
 /** Reads what the phone saved, and starts keeping it in step with the server. */
 export async function openStore(services: Services): Promise<OpenedStore> {
   const [credentials, reducer] = await Promise.all([
-    services.vault.read(),
+    services.vault.getItem(VAULT_KEYS.credentials),
     createRootReducer(services.storage),
   ]);
 

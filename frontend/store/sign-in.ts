@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from './types';
 
 export interface Credentials {
@@ -22,6 +22,9 @@ export const signInSlice = createSlice({
 });
 
 export const { signedIn, signedOut } = signInSlice.actions;
+
+/** Carries the user's id. */
+export const accountDeleted = createAction<string>('accountDeleted');
 
 export const selectToken = (state: RootState): string | undefined =>
   state.signIn.credentials?.token;

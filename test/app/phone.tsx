@@ -31,7 +31,7 @@ function aPhone(link: { serverUrl: string; fetch; openSocket }, account?: Accoun
         return () => (reportNetwork = undefined);
       },
     },
-    vault: aVault(account ? JSON.stringify({ token: account.token, userId: account.id }) : null),
+    vault: aVault(account),
     storage: aStorage(),
     scanner: aScanner(),
     datePicker,

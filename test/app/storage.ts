@@ -1,3 +1,5 @@
+import { VAULT_KEYS } from '@/store/account';
+
 const MEGABYTE = 2 ** 20;
 const ANDROID_LIMITS = { row: 2 * MEGABYTE, total: 6 * MEGABYTE };
 
@@ -24,10 +26,9 @@ export function aStorage() {
   return { small: aStore(ANDROID_LIMITS), large: aStore() };
 }
 
-export function aVault(secret: string | null) {
-  return {
-    read: async () => secret,
-    write: async (value) => void (secret = value),
-    clear: async () => void (secret = null),
-  };
+export function aVault(account?: { id: string; token: string }) {
+  const vault = aStore();
+  const credentials = account && { token: account.token, userId: account.id };
+  if (credentials) vault.values.set(VAULT_KEYS.credentials, JSON.stringify(credentials));
+  return vault;
 }

@@ -6,9 +6,11 @@ import { callerOf } from '../http/guards.ts';
 import { insertImage } from '../images/queries.ts';
 import { imageBody, reencode } from '../images/upload.ts';
 import type { Parts } from '../parts.ts';
+import { deleteAccount } from './deletion.ts';
 import { getUser, resetConnectCode, setPhoto, updateProfile } from './queries.ts';
 
-export function accountRoutes({ pool, live }: Parts): Router {
+export function accountRoutes(parts: Parts): Router {
+  const { pool, live } = parts;
   const router = Router();
 
   async function tellOfNewProfile(userId: string): Promise<void> {
@@ -26,6 +28,11 @@ export function accountRoutes({ pool, live }: Parts): Router {
     const user = await inTransaction(pool, (db) => updateProfile(db, userId, changes));
     await tellOfNewProfile(userId);
     response.json(user);
+  });
+
+  router.delete('/me', async (request, response) => {
+    await deleteAccount(parts, callerOf(request).userId);
+    response.status(204).end();
   });
 
   router.put('/me/photo', imageBody, async (request, response) => {

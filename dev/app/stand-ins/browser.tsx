@@ -7,8 +7,6 @@ import { browserFiles } from './files';
 import { browserImageStore } from './image-store';
 import { browserScanner } from './scanner';
 
-const VAULT_KEY = 'vault';
-
 const storage: KeyValueStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
@@ -34,11 +32,7 @@ function Picker({ mode, value, onPick }: PickerProps): ReactNode {
 
 /** Whatever a phone has and a browser lacks. */
 export const browserStandIns: Partial<Services> = {
-  vault: {
-    read: () => storage.getItem(VAULT_KEY),
-    write: (secret) => storage.setItem(VAULT_KEY, secret),
-    clear: () => storage.removeItem(VAULT_KEY),
-  },
+  vault: storage,
   storage: { small: storage, large: storage },
   connectivity: {
     watch(onChange) {

@@ -63,12 +63,23 @@ export function ProfilePage({ edition }: { edition?: Edition }): ReactNode {
           title={t('blocks.title')}
           onPress={() => navigation.navigate('Blocked')}
         />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('profile.data.title')}
+          onPress={() => navigation.navigate('YourData')}
+        />
       </RowCard>
 
       <SectionLabel>{t('profile.account')}</SectionLabel>
       <RowCard>
         {edition && <LeaveEditionRow edition={edition} />}
         <SignOutRow email={me.email} />
+        <ListRow
+          danger
+          icon="trash-outline"
+          title={t('profile.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </RowCard>
     </>
   );

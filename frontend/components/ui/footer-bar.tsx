@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView, type KeyboardStickyViewProps } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/styles/tokens';
 
 /** Holds a screen's main actions above the home bar, and above the keyboard while it is open. */
-export function FooterBar(props: ViewProps): ReactNode {
+export function FooterBar(props: KeyboardStickyViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardStickyView

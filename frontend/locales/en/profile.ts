@@ -31,6 +31,54 @@ export const profile = {
     lastOrganizer:
       'You are its only organizer. Appoint another under Attendees on the organizer side first.',
   },
+  data: {
+    title: 'Your data',
+    responsible: 'Responsible at {{name}}',
+    stored: 'Stored and linked to you',
+    storedList: [
+      'Contact details: your e-mail address, name, job title and company.',
+      'What you add: photo, bio, interests, saved sessions, requests, notes, messages and reports.',
+      'What you do: the events you join, your check-ins, contacts, hides and blocks.',
+      'Identifiers: your account, sign-ins, badge and connect codes, and a push token if you allow notifications.',
+    ],
+    seen: 'Who can see it',
+    seenList: [
+      'Your profile: whoever your visibility allows. They see only the interests that match theirs.',
+      'Your e-mail address: the organizers of your events, and contacts you share it with.',
+      'Channel posts, with your name: everyone at that event.',
+      'Direct messages: the two of you. Organizers see one only if it is reported.',
+      'Your notes, hides and blocks: no other attendee and no organizer.',
+      'Whoever runs the Wellmet server holds all of it, in order to provide the service.',
+    ],
+    never: 'What Wellmet does not do',
+    neverList: [
+      'The camera only reads QR codes, on this phone. No image is stored.',
+      'Suggestions use only the interests you declare. There is no AI, tracking or advertising.',
+    ],
+  },
+  deletion: {
+    title: 'Delete account',
+    warning: 'This deletes your account at every event, at once. It cannot be undone.',
+    soleOrganizer:
+      'You are the only organizer of {{name}}. Without one it stays readable, but nobody can join or run it.',
+    appoint: 'Appoint another organizer',
+    goes: 'What goes',
+    goesList: [
+      'Your profile, photo and e-mail address',
+      'Your events, invitations, badges, check-ins and interests',
+      'Your contacts and requests, and notes by you or about you',
+      'Every sign-in, and all that is saved on this phone',
+    ],
+    stays: 'What stays',
+    staysList: [
+      'Messages you sent, shown as from “Deleted user”',
+      'Events, sessions and announcements that you created',
+    ],
+    word: 'DELETE',
+    typeWord: 'Type {{word}} to confirm',
+    confirm: 'Delete my account',
+    done: 'Your account is deleted.',
+  },
   unsent: {
     visibility: 'Set visibility to {{choice}}',
     details: 'Your profile',

@@ -15,8 +15,11 @@ export const accountsApi = api.injectEndpoints({
     verifyCode: build.mutation<SignIn, CodeGuess>({
       query: (body) => ({ method: 'POST', path: '/auth/verify', body }),
     }),
-    signOut: build.mutation<null, undefined>({
-      query: () => ({ method: 'POST', path: '/auth/sign-out', patience: 'short' }),
+    signOut: build.mutation<null, string>({
+      query: (endingToken) => ({ method: 'POST', path: '/auth/sign-out', endingToken }),
+    }),
+    deleteAccount: build.mutation<null, string>({
+      query: (endingToken) => ({ method: 'DELETE', path: '/me', endingToken }),
     }),
     me: copyEndpoint<User>(build, () => '/me'),
     editProfile: build.mutation<User, ProfileChanges>({

@@ -22,6 +22,8 @@ export interface Call {
   body?: unknown;
   /** The version that the phone already holds. */
   etag?: string;
+  /** For a call that ends a sign-in, whose answer counts even if the phone is signed out by then. */
+  endingToken?: string;
   patience?: keyof typeof PATIENCE;
 }
 
@@ -95,12 +97,13 @@ export const callServer: CallServer = async (call, { dispatch, getState, extra }
   const state = (): RootState => getState() as RootState;
   if (!selectHasNetwork(state())) return { error: noAnswer() };
 
-  const token = selectToken(state());
+  const token = call.endingToken ?? selectToken(state());
   const onSilence = (): void => void dispatch(serverFellSilent());
   const answer = await fetchAnswer(extra as StoreExtra, call, token, onSilence).catch(() => null);
 
   // An answer meant for an earlier sign-in must not reach this one.
-  if (selectToken(state()) !== token) return { error: { status: 401, message: '' } };
+  const isCurrent = selectToken(state()) === token;
+  if (!isCurrent && !call.endingToken) return { error: { status: 401, message: '' } };
 
   if (!answer || !isFromOurServer(answer)) {
     onSilence();
@@ -111,7 +114,7 @@ export const callServer: CallServer = async (call, { dispatch, getState, extra }
   const error = status >= 400 ? (body as ErrorBody).error : undefined;
   dispatch(error?.code === 'unavailable' ? serverFellSilent() : serverAnswered({ clockOffsetMs }));
 
-  if (status === 401 && token) {
+  if (status === 401 && token && isCurrent) {
     dispatch(signedOut({ keepUnsent: true }));
     dispatch(showToast({ message: t('signIn.ended') }));
   }

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedIn, signedOut } from '../sign-in';
+import { accountDeleted, signedIn, signedOut } from '../sign-in';
 import type { RootState } from '../types';
 
 export interface OutboxItem<Input = unknown> {
@@ -82,6 +82,9 @@ export const outboxSlice = createSlice({
       .addCase(signedOut, (state, { payload }) => {
         if (!payload.keepUnsent) state.items = [];
         handOver(state, null);
+      })
+      .addCase(accountDeleted, (state, { payload: userId }) => {
+        delete state.setAside[userId];
       }),
 });
 

@@ -5,6 +5,7 @@ import {
   type ListenerMiddlewareInstance,
   type TypedStartListening,
 } from '@reduxjs/toolkit';
+import { revokeOldToken, VAULT_KEYS } from '../account';
 import { api } from '../api/base';
 import { asFailure } from '../api/failure';
 import { editionOpened, sideChosen } from '../choices';
@@ -39,8 +40,9 @@ export function createListeners(
   startListening({
     actionCreator: signedOut,
     async effect(_action, { dispatch }) {
-      await extra.services.vault.clear();
+      await extra.services.vault.removeItem(VAULT_KEYS.credentials);
       dispatch(api.util.resetApiState());
+      void dispatch(revokeOldToken());
       await extra.services.files.eraseLeftovers();
       for (const { afterSignOut } of FEATURES) if (afterSignOut) await dispatch(afterSignOut());
     },

@@ -1,4 +1,5 @@
 import { CHANGEABLE, type Change } from '@wellmet/contract/changes';
+import { revokeOldToken } from '../account';
 import { api } from '../api/base';
 import { selectOpenEditionId, selectSide } from '../choices';
 import { ALL_COPIES, FEATURES } from '../features';
@@ -32,6 +33,7 @@ function refreshCopy(copy: AnyCopy, onlyEditionId?: string): AppThunk<Promise<un
 export function sync(): AppThunk<Promise<void>> {
   return (dispatch, getState, { turns }) =>
     turns.take('sync', async () => {
+      await dispatch(revokeOldToken());
       if (!selectToken(getState()) || !selectHasNetwork(getState())) return;
       await dispatch(drainOutbox());
 
