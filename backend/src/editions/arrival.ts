@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Edition, NewEdition } from '@wellmet/contract/editions';
+import { insertChannel, joinArrivalChannels } from '../channels/queries.ts';
 import type { Db } from '../db/query.ts';
 import { orNotFound, Refusal } from '../http/errors.ts';
 import {
@@ -20,6 +21,8 @@ export async function createEdition(db: Db, userId: string, input: NewEdition): 
   const inviteCode = await unusedInviteCode(db);
   await insertEdition(db, { ...input, id, inviteCode, createdBy: userId });
   await insertMembership(db, userId, id, 'organizer');
+  await insertChannel(db, id, { name: 'General', joinedOnArrival: true });
+  await joinArrivalChannels(db, userId, id);
   return orNotFound(await findEdition(db, userId, id));
 }
 
@@ -35,5 +38,6 @@ export async function joinEdition(db: Db, userId: string, editionId: string): Pr
 
   await claimInvitation(db, userId, editionId);
   await insertMembership(db, userId, editionId, 'attendee');
+  await joinArrivalChannels(db, userId, editionId);
   return orNotFound(await findEdition(db, userId, editionId));
 }
