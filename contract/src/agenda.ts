@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, requiredText, text } from './fields.ts';
 
-export const MAX_SESSIONS = 5000;
+export const MAX_SESSIONS = 15_000;
 export const MAX_ROOMS = 500;
 export const MAX_TRACKS = 300;
 export const MAX_SESSION_TITLE_LENGTH = 500;
@@ -92,6 +92,8 @@ export interface Agenda {
   rooms: Room[];
   tracks: Track[];
   map: VenueMap | null;
+  /** Correcting the zone moves the instants, so a phone has to get both at once. */
+  timezone: string;
 }
 
 /** Instants as `instant` writes them, which sort as text. */

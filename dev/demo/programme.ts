@@ -15,6 +15,7 @@ import type { Edition } from '@wellmet/contract/editions';
 import { addDaysToDate, instantAt } from '@wellmet/contract/time';
 import type { Demo } from './editions.ts';
 import { CAPACITIES, DAYS, RESTRICTED_TITLES, ROOMS, TRACKS } from './programme-timetable.ts';
+import { seedMapAndSponsors } from './programme-venue.ts';
 
 const SAVED_BY_RITA = /^(Pricing a lane|Cold chain|Welcome reception|Clinic)/;
 
@@ -60,4 +61,5 @@ export async function seedProgramme(db: Db, { current, cast }: Demo): Promise<vo
     await insertSession(db, current.id, session);
     if (SAVED_BY_RITA.test(session.title)) await insertSavedSession(db, rita, session.id);
   }
+  await seedMapAndSponsors(db, current.id);
 }

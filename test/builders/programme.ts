@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Agenda, Room, Session, Track } from '@wellmet/contract/agenda';
+import type { Sponsor } from '@wellmet/contract/sponsors';
 import type { TestEdition } from './editions.ts';
 
 async function create({ organizer, path }: TestEdition, things: string, fields: object) {
@@ -30,4 +31,24 @@ export async function aSession(
 
 export async function agendaOf({ organizer, path }: TestEdition): Promise<Agenda> {
   return (await organizer.get(`${path}/agenda`).expect(200)).body;
+}
+
+export function aSponsor(edition: TestEdition, traits: Partial<Sponsor> = {}): Promise<Sponsor> {
+  return create(edition, 'sponsors', { name: 'Palletwise', tier: 'gold', ...traits });
+}
+
+/** A PNG, four pixels wide and two high. */
+export const AN_IMAGE = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAQAAAACCAIAAADwyuo0AAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAD0lEQVQI12NgaGhAIGQOAGQaCAH7ogpKAAAAAElFTkSuQmCC',
+  'base64',
+);
+
+/** Uploads to a path within the edition, such as `map`. */
+export function upload({ organizer, path }: TestEdition, target: string, bytes = AN_IMAGE) {
+  return organizer.put(`${path}/${target}`).type('application/octet-stream').send(bytes);
+}
+
+/** Gives the map's URL. */
+export async function aMap(edition: TestEdition): Promise<string> {
+  return (await upload(edition, 'map').expect(200)).body.mapImageUrl;
 }

@@ -1,5 +1,5 @@
-import type { Agenda, VenueMap } from '@wellmet/contract/agenda';
-import { firstRow, onlyRow, type Db } from '../db/query.ts';
+import type { Agenda } from '@wellmet/contract/agenda';
+import { onlyRow, type Db } from '../db/query.ts';
 import { listRooms } from './room-queries.ts';
 import { listSessions } from './session-queries.ts';
 import { listTracks } from './track-queries.ts';
@@ -8,19 +8,21 @@ import { listTracks } from './track-queries.ts';
 export async function readAgendaVersion(db: Db, editionId: string): Promise<string> {
   const { version } = await onlyRow<{ version: string }>(
     db,
-    `SELECT concat_ws('/', extract(epoch FROM agenda_changed_at), map_image_id) AS version
+    `SELECT concat_ws('/', extract(epoch FROM agenda_changed_at), timezone, map_image_id) AS version
      FROM editions WHERE id = $1`,
     [editionId],
   );
   return version;
 }
 
-function findMap(db: Db, editionId: string): Promise<VenueMap | undefined> {
-  return firstRow<VenueMap>(
+function readZoneAndMap(db: Db, editionId: string): Promise<Pick<Agenda, 'timezone' | 'map'>> {
+  return onlyRow(
     db,
-    `SELECT '/images/' || images.id AS url, images.width, images.height
-     FROM editions JOIN images ON images.id = editions.map_image_id
-     WHERE editions.id = $1`,
+    `SELECT timezone, (
+       SELECT json_build_object('url', '/images/' || id, 'width', width, 'height', height)
+       FROM images WHERE id = editions.map_image_id
+     ) AS map
+     FROM editions WHERE id = $1`,
     [editionId],
   );
 }
@@ -30,6 +32,6 @@ export async function readAgenda(db: Db, editionId: string): Promise<Agenda> {
     sessions: await listSessions(db, editionId),
     rooms: await listRooms(db, editionId),
     tracks: await listTracks(db, editionId),
-    map: (await findMap(db, editionId)) ?? null,
+    ...(await readZoneAndMap(db, editionId)),
   };
 }
