@@ -46,7 +46,6 @@ const RootStack = createNativeStackNavigator({
         ...programmeScreens.anywhere,
         ...chatScreens.anywhere,
         ...announcementScreens.anywhere,
-        ...importScreens.anywhere,
         ...networkingScreens.anywhere,
       },
     },
@@ -57,13 +56,12 @@ const RootStack = createNativeStackNavigator({
         ...doorScreens.inEdition,
         ...chatScreens.inEdition,
         ...announcementScreens.inEdition,
-        ...importScreens.inEdition,
         ...networkingScreens.inEdition,
       },
     },
     Organizing: {
       if: useIsOrganizing,
-      screens: { ...doorScreens.organizing },
+      screens: { ...doorScreens.organizing, ...importScreens.organizing },
     },
   },
 });

@@ -1,6 +1,5 @@
 import { ImportScreen } from '@/screens/imports/import-screen';
 
 export const importScreens = {
-  anywhere: {},
-  inEdition: { Import: ImportScreen },
+  organizing: { Import: ImportScreen },
 };
