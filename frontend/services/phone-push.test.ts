@@ -33,6 +33,10 @@ function issueToken() {
 
 afterEach(() => DeviceEventEmitter.removeAllListeners());
 
+test('the gateway names the platform that it runs on', () => {
+  expect(createPhonePush().platform).toBe(Platform.OS);
+});
+
 test('the token that the platform issues is handed on', () => {
   const handler = jest.fn();
 

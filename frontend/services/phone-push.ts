@@ -58,6 +58,7 @@ export function createPhonePush(): PushGateway {
   });
 
   return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
     checkPermission,
     askPermission,
     openSettings,

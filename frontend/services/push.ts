@@ -1,9 +1,11 @@
-import type { PushLink } from '@wellmet/contract/push';
+import type { PushLink, PushPlatform } from '@wellmet/contract/push';
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 /** Each `on…` gives the function that stops listening. */
 export interface PushGateway {
+  /** Whose service issues this phone's tokens. */
+  platform: PushPlatform;
   checkPermission: () => Promise<PushPermission>;
   /** Shows the phone's own question. */
   askPermission: () => Promise<void>;

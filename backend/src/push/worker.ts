@@ -2,7 +2,7 @@ import type { Announcement } from '@wellmet/contract/announcements';
 import type { PushLink } from '@wellmet/contract/push';
 import type PgBoss from 'pg-boss';
 import { findAnnouncement } from '../announcements/queries.ts';
-import type { Db } from '../db/query.ts';
+import { forJobs, type Db } from '../db/query.ts';
 import type { Parts } from '../parts.ts';
 import { inBatchesOf } from './batches.ts';
 import { deleteTokens, listPhones, listSignInIdsWithPush } from './queries.ts';
@@ -32,7 +32,7 @@ export async function queuePush(jobs: PgBoss, db: Db, announcement: Announcement
   }));
   await jobs.insert(
     batches.map((data) => ({ name: QUEUE, data })),
-    { db: { executeSql: (text, values) => db.query(text, values) } },
+    { db: forJobs(db) },
   );
 }
 

@@ -20,6 +20,7 @@ export function createFakePush(): FakePush {
   const taps = createHandover<PushLink>();
 
   const push: FakePush = {
+    platform: 'ios',
     permission: 'granted',
     answer: 'granted',
     token: randomUUID(),

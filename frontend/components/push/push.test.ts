@@ -3,7 +3,6 @@ import { control, expectNoText, expectText, tap, type } from '@wellmet/test/app/
 import { aPhoneWithFeed } from '@wellmet/test/app/announcements';
 import { aFakeEdition } from '@wellmet/test/app/fake-data';
 import { moveAppTo } from '@wellmet/test/app/hardware';
-import { Platform } from 'react-native';
 
 const REASON = /The organizers of Freight Forum announce room changes/;
 
@@ -16,7 +15,7 @@ async function anOpenPhone(permission = 'granted') {
 
 function expectServerToHave(phone, token) {
   const latest = () => phone.api.received('PUT /me/push-token').at(-1);
-  return waitFor(() => expect(latest()).toEqual({ token, platform: Platform.OS }));
+  return waitFor(() => expect(latest()).toEqual({ token, platform: phone.push.platform }));
 }
 
 async function changeInSettings(phone, permission) {

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import type { PushToken } from '@wellmet/contract/push';
 import { api } from './base';
 
 const path = '/me/push-token';
@@ -6,11 +6,8 @@ const path = '/me/push-token';
 export const pushApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Null withdraws the token. */
-    setPushToken: build.mutation<null, string | null>({
-      query: (token) =>
-        token === null
-          ? { method: 'DELETE', path }
-          : { method: 'PUT', path, body: { token, platform: Platform.OS } },
+    setPushToken: build.mutation<null, PushToken | null>({
+      query: (body) => (body ? { method: 'PUT', path, body } : { method: 'DELETE', path }),
     }),
   }),
 });

@@ -19,11 +19,12 @@ export function askPushPermission(): AppThunk<Promise<void>> {
 
 /** Every sync tries this again. A token is nobody's unsent work, so it stays out of the outbox. */
 export function sendPushToken(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { turns }) =>
+  return (dispatch, getState, { turns, services }) =>
     turns.take('push-token', async () => {
       const token = getState().push.unsentToken;
       if (token === undefined) return;
-      const call = pushApi.endpoints.setPushToken.initiate(token, { track: false });
+      const body = token === null ? null : { token, platform: services.push.platform };
+      const call = pushApi.endpoints.setPushToken.initiate(body, { track: false });
       const { error } = await dispatch(call);
       if (!error) dispatch(tokenSent(token));
     });
