@@ -1,0 +1,24 @@
+import type { Invitee } from '@wellmet/contract/invitations';
+import addressparser from 'nodemailer/lib/addressparser';
+import type { Entry } from '../reading.ts';
+
+// A mail header needs commas, but people also put only a space between two addresses.
+const SPACE_BETWEEN_ADDRESSES = /(@[^\s,;@]+)\s+(?=[^\s@<]+@)/g;
+
+/** Reads text as a mail program reads its To field: `Ana Reis <ana@example.com>; bo@example.com`. */
+export function peopleIn(text: string): Invitee[] {
+  const list = text.replace(/mailto:/gi, '').replace(SPACE_BETWEEN_ADDRESSES, '$1,');
+  return addressparser(list, { flatten: true }).map(({ name, address }) =>
+    address ? { email: address, name, company: '' } : { email: name, name: '', company: '' },
+  );
+}
+
+export function addressListEntries(lines: string[]): Entry<Invitee>[] {
+  return lines.flatMap((line, index) =>
+    peopleIn(line).map((person) => ({
+      row: index + 1,
+      title: person.name || person.email,
+      read: () => person,
+    })),
+  );
+}
