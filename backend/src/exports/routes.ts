@@ -1,6 +1,18 @@
+import { EXPORT_KINDS } from '@wellmet/contract/exports';
 import { Router } from 'express';
+import { requireOrganizer } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
+import { listExportRows } from './queries.ts';
 
-export function exportRoutes(_parts: Parts): Router {
-  return Router();
+export function exportRoutes({ pool }: Parts): Router {
+  const router = Router();
+
+  for (const kind of EXPORT_KINDS) {
+    router.get(`/editions/:editionId/exports/${kind}`, async (request, response) => {
+      const { editionId } = await requireOrganizer(pool, request);
+      response.json({ items: await listExportRows(pool, editionId, kind) });
+    });
+  }
+
+  return router;
 }
