@@ -78,8 +78,8 @@ function aPhone(link: { serverUrl: string; fetch; openSocket }, account?: Accoun
 }
 
 /** The whole app against the real server: signed in as a user from the builders, or signed out. */
-export function aPhoneOf(user?: Account) {
-  return aPhone({ serverUrl: serverUrl(), fetch: nodeFetch, openSocket: openPhoneSocket }, user);
+export function aPhoneOf(user?: Account, fetch = nodeFetch) {
+  return aPhone({ serverUrl: serverUrl(), fetch, openSocket: openPhoneSocket }, user);
 }
 
 const fakeApis = [];

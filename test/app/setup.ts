@@ -46,6 +46,11 @@ beforeEach(() => {
   });
 });
 
+/** For a test in which a screen is meant to throw, which React reports. */
+export function expectCrash() {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+}
+
 afterEach(() => {
   expect(complaints.splice(0)).toEqual([]);
 });

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Sheet } from '@/components/ui/sheet';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useTask } from '@/hooks/use-task';
 import { accountsApi } from '@/store/api/accounts';
-import { savedMe } from '@/store/saved/accounts';
+import { isNameless, savedMe } from '@/store/saved/accounts';
 import { IdentityFields } from './identity-fields';
 import { VisibilityChoices } from './visibility-choices';
 
@@ -66,16 +66,19 @@ function AboutYouSheet({ onDone, onClose }: Props): ReactNode {
 
 interface AboutYou {
   /** Runs the step at once, or after "About you" for someone who has no name yet. */
-  before: (step: () => void) => void;
+  before: (step: () => void) => Promise<void>;
   sheet: ReactNode;
 }
 
 export function useAboutYou(): AboutYou {
-  const hasName = useAppSelector((state) => Boolean(savedMe.select(state)?.name));
+  const dispatch = useAppDispatch();
   const [next, setNext] = useState<{ step: () => void }>();
 
   return {
-    before: (step) => (hasName ? step() : setNext({ step })),
+    async before(step) {
+      if (await dispatch(isNameless())) setNext({ step });
+      else step();
+    },
     sheet: next && <AboutYouSheet onDone={next.step} onClose={() => setNext(undefined)} />,
   };
 }

@@ -16,9 +16,8 @@ const LOOKS = {
 
 export function ReasonTags({ reasons }: { reasons: Reason[] }): ReactNode {
   const { t } = useTranslation();
-  // Holds the reasons and not a flag, because a list reuses this component for other people.
-  const [unfolded, setUnfolded] = useState<Reason[]>();
-  const shown = unfolded === reasons ? reasons : reasons.slice(0, SHOWN_AT_FIRST);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const shown = isUnfolded ? reasons : reasons.slice(0, SHOWN_AT_FIRST);
   if (reasons.length === 0) return null;
 
   return (
@@ -31,7 +30,7 @@ export function ReasonTags({ reasons }: { reasons: Reason[] }): ReactNode {
       {shown.length < reasons.length && (
         <LinkButton
           title={t('reasons.more')}
-          onPress={() => setUnfolded(reasons)}
+          onPress={() => setIsUnfolded(true)}
           style={styles.more}
         />
       )}

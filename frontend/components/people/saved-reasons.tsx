@@ -15,7 +15,7 @@ export function SavedReasons({ person, reasons }: Suggestion): ReactNode {
 
   return (
     <>
-      <ReasonTags reasons={reasons} />
+      <ReasonTags key={person.id} reasons={reasons} />
       <LinkButton
         title={t('reasons.why')}
         aria-label={t('reasons.title', { name: person.name })}

@@ -24,8 +24,10 @@ export function SuggestionCard({ person, reasons, onConnect, onHide }: Props): R
   const standing = useStanding(person.id);
   const { name } = person;
 
+  // The list reuses a card for other people. The key keeps focus and unfolded reasons from
+  // passing from one to the next.
   return (
-    <Card>
+    <Card key={person.id}>
       <PersonLink person={person} reasons={reasons} />
       <ReasonTags reasons={reasons} />
       {standing.kind === 'connected' && (

@@ -1,5 +1,6 @@
 import type { User } from '@wellmet/contract/accounts';
 import { accountsApi } from '../api/accounts';
+import type { AppThunk } from '../types';
 import { editProfile, removePhoto } from '../writes/accounts';
 import { after, savedCopy } from './copy';
 
@@ -14,3 +15,11 @@ export const savedMe = savedCopy<User>({
     after(removePhoto, (_me, { result }) => result),
   ],
 });
+
+/** Whether the user has yet to say who they are. A profile that is not saved is fetched first. */
+export function isNameless(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (!savedMe.select(getState())) await dispatch(savedMe.refresh());
+    return savedMe.select(getState())?.name === '';
+  };
+}
