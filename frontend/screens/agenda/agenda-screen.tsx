@@ -1,5 +1,118 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AgendaRow } from '@/components/agenda/agenda-row';
+import { DaysOrSearch, SearchChip } from '@/components/agenda/filter-controls';
+import { SessionList } from '@/components/agenda/session-list';
+import { TrackFilter } from '@/components/agenda/track-filter';
+import { PageHeader } from '@/components/shell/page-header';
+import { Chip } from '@/components/ui/chip';
+import { Column, Row } from '@/components/ui/layout';
+import { PillSwitch } from '@/components/ui/pill-switch';
+import { EmptyState } from '@/components/ui/states';
+import { useAgendaFilter } from '@/hooks/use-agenda-filter';
+import { useSavedCopy } from '@/hooks/use-saved-copy';
+import { useAppSelector } from '@/hooks/use-store';
+import { savedAgenda } from '@/store/saved/agenda';
+import { selectScheduledIds, selectTimetable } from '@/store/selectors/agenda';
+import { filterSlots } from '@/store/selectors/timetable';
+
+const SCOPES = ['all', 'mine'] as const;
 
 export function AgendaScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const source = useSavedCopy(savedAgenda);
+  const timetable = useAppSelector(selectTimetable);
+  const filter = useAgendaFilter(timetable);
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>('all');
+  // Read only when it narrows the list, so that saving a session otherwise re-renders one row.
+  const sessionIds = useAppSelector((state) =>
+    scope === 'mine' ? selectScheduledIds(state) : undefined,
+  );
+  const { day, trackIds, query } = filter;
+  const hasSessions = timetable.slots.length > 0;
+
+  function showAll(): void {
+    setScope('all');
+    filter.setTrackIds([]);
+    filter.setQuery(undefined);
+  }
+
+  function whyEmpty(): ReactElement {
+    if (!hasSessions) {
+      return (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('agenda.empty')}
+          text={t('agenda.emptyText')}
+        />
+      );
+    }
+    const action = { title: t('agenda.showAll'), onPress: showAll };
+    if (query || trackIds.length > 0) {
+      const title = query ? t('common.noMatch', { query }) : t('agenda.noneInTracks');
+      return (
+        <EmptyState icon="search" title={title} text={t('agenda.noneFoundText')} action={action} />
+      );
+    }
+    return (
+      <EmptyState
+        icon="bookmark-outline"
+        title={t('agenda.schedule.empty')}
+        text={t('agenda.schedule.emptyText')}
+        action={action}
+      />
+    );
+  }
+
+  const places = (
+    <>
+      <Chip
+        icon="map-outline"
+        title={t('map.title')}
+        onPress={() => navigation.navigate('Map', {})}
+      />
+      <Chip
+        icon="ribbon-outline"
+        title={t('sponsors.title')}
+        onPress={() => navigation.navigate('Sponsors')}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <PageHeader title={t('shell.tabs.Agenda')} actions={places}>
+        {hasSessions && (
+          <Column gap="xs">
+            <DaysOrSearch filter={filter} />
+            <Row wrap lineGap="none">
+              <PillSwitch
+                dense
+                options={SCOPES.map((value) => ({ value, title: t(`agenda.scope.${value}`) }))}
+                value={scope}
+                onPress={setScope}
+                style={styles.scope}
+              />
+              <TrackFilter filter={filter} />
+              <SearchChip filter={filter} />
+            </Row>
+          </Column>
+        )}
+      </PageHeader>
+      <SessionList
+        source={source}
+        slots={filterSlots(timetable.slots, { day, trackIds, query, sessionIds })}
+        filters={[day, trackIds, query, scope]}
+        SlotRow={AgendaRow}
+        empty={whyEmpty()}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  scope: { flexGrow: 1 },
+});
