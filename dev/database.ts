@@ -58,3 +58,17 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
     `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(nameOf(databaseUrl))} WITH (FORCE)`,
   );
 }
+
+/** Drops a database's connections and refuses new ones, until the function given back is called. */
+export async function cutOffDatabase(databaseUrl: string): Promise<() => Promise<unknown>> {
+  const name = nameOf(databaseUrl);
+  const allow = (isAllowed: boolean): Promise<unknown> =>
+    administer(`ALTER DATABASE ${pg.escapeIdentifier(name)} ALLOW_CONNECTIONS ${isAllowed}`);
+
+  await allow(false);
+  await administer(
+    'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1',
+    [name],
+  );
+  return () => allow(true);
+}

@@ -1,6 +1,7 @@
 import { keyedHash } from '../auth/secrets.ts';
 import { allRows, inTransaction, type Db } from '../db/query.ts';
 import { listEditionIds } from '../memberships/queries.ts';
+import { tellOrganizers } from '../memberships/tell-organizers.ts';
 import type { Parts } from '../parts.ts';
 import { getUser, lockUsers } from './queries.ts';
 
@@ -29,10 +30,8 @@ async function eraseUser(db: Db, userId: string, authSecret: string): Promise<vo
   ]);
 }
 
-export async function deleteAccount(
-  { pool, live, settings }: Parts,
-  userId: string,
-): Promise<void> {
+export async function deleteAccount(parts: Parts, userId: string): Promise<void> {
+  const { pool, live, settings } = parts;
   const { editionIds, acquaintanceIds } = await inTransaction(pool, async (db) => {
     await lockUsers(db, [userId]);
     const ties = {
@@ -45,5 +44,8 @@ export async function deleteAccount(
 
   live.closeUser(userId);
   live.tellUsers(acquaintanceIds, 'contacts', 'requests', 'suggestions', 'inbox');
-  for (const editionId of editionIds) live.tellEdition(editionId, 'inbox');
+  for (const editionId of editionIds) {
+    live.tellEdition(editionId, 'inbox');
+    await tellOrganizers(parts, editionId, 'attendees', 'roster', 'reports', 'editions');
+  }
 }

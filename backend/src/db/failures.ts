@@ -10,6 +10,8 @@ const FOREIGN_KEY_VIOLATION = '23503';
 
 export function isDatabaseUnreachable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  // Whatever its cause, a fatal error is one that ended or refused the connection.
+  if (error instanceof pg.DatabaseError && error.severity === 'FATAL') return true;
   return 'code' in error
     ? LOST_CONNECTION_CODE.test(String(error.code))
     : LOST_CONNECTION_MESSAGE.test(error.message);

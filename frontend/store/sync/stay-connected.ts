@@ -3,6 +3,7 @@ import { selectHasNetwork, selectIsOffline } from '../reachability';
 import type { AppThunk } from '../types';
 import { followChange, sync } from './sync';
 
+const SOCKET_WAIT_MS = 2000;
 const PROBE_EVERY_MS = 10_000;
 
 /** Keeps a signed-in phone in touch with the server. Gives the function that hangs up. */
@@ -12,7 +13,15 @@ export function stayConnected(token: string): AppThunk<() => void> {
     extra.socket = socket;
     if (!selectHasNetwork(getState())) socket.disconnect();
 
-    socket.on('connect', () => void dispatch(sync()));
+    // Only a sync made after connecting can miss no change, so the first waits a moment for that.
+    const firstSync = setTimeout(
+      () => void dispatch(sync()),
+      socket.connected ? 0 : SOCKET_WAIT_MS,
+    );
+    socket.on('connect', () => {
+      clearTimeout(firstSync);
+      void dispatch(sync());
+    });
     socket.on('changed', (change) => dispatch(followChange(change)));
     socket.on('disconnect', (reason) => {
       // The server hangs up when a sign-in ends, and the sync's 401 then signs the phone out.
@@ -29,10 +38,10 @@ export function stayConnected(token: string): AppThunk<() => void> {
     const stops = FEATURES.map(
       ({ whileSignedIn }) => whileSignedIn && dispatch(whileSignedIn(socket)),
     );
-    void dispatch(sync());
 
     return () => {
       for (const stop of stops) stop?.();
+      clearTimeout(firstSync);
       clearInterval(probe);
       socket.disconnect();
       extra.socket = undefined;
