@@ -23,8 +23,8 @@ function startReader(): Reader {
   const entry = ['--require=tsx/cjs', '--eval', "require('./reader.ts')"];
   const child = spawn(process.execPath, [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, ...entry], {
     cwd: import.meta.dirname,
-    // Date libraries go through local time, so a zone with daylight saving would move some.
-    env: { ...process.env, TZ: 'UTC' },
+    // It gets no secrets, and no daylight saving, in which date libraries would move some times.
+    env: { TZ: 'UTC' },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });

@@ -4,7 +4,8 @@ import type { ImportKind } from '@wellmet/contract/imports';
 import { Refusal } from '../http/errors.ts';
 import { readSessions } from './agenda/read.ts';
 import { readAttendees } from './attendees/read.ts';
-import type { Upload } from './reading.ts';
+import { openFile, warnOfEncoding } from './files/open-file.ts';
+import type { Reading, Upload } from './reading.ts';
 
 const READERS = { attendees: readAttendees, agenda: readSessions };
 
@@ -15,10 +16,16 @@ export interface Failure extends ErrorBody {
   err?: unknown;
 }
 
+async function read(kind: ImportKind, upload: Upload): Promise<Reading<unknown>> {
+  const file = openFile(upload);
+  const reading = await READERS[kind](file, upload);
+  return { ...reading, warnings: [...warnOfEncoding(file.encoding), ...reading.warnings] };
+}
+
 function asFailure(err: unknown): Failure {
   return err instanceof Refusal ? err.body : { ...new Refusal('unreadable-file').body, err };
 }
 
 process.on('message', async ({ kind, upload }: { kind: ImportKind; upload: Upload }) => {
-  process.send?.(await READERS[kind](upload).catch(asFailure));
+  process.send?.(await read(kind, upload).catch(asFailure));
 });

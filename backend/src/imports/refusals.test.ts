@@ -28,6 +28,7 @@ test.each([
   ['nothing in it', '', /“list” is empty/],
   ['only a header', 'Name,Email', /no attendees under it/],
   ['a PDF in it', '%PDF-1.7 ana@example.com', /format that cannot be imported/],
+  ['a NUL in it', 'Email,Name\nana@example.com,Ana\0Reis', /NUL character/],
   ['the old Excel format', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old XLS workbook/],
   ['half a workbook', aWorkbook({ Guests: [['Email']] }).subarray(0, 200), /damaged/],
   ['another kind of archive', zipSync({ 'content.xml': new Uint8Array(9) }), /not an Excel/],

@@ -46,6 +46,7 @@ function dateOfWeekday(weekday: string, event: EventDates): string | undefined {
 function parseDate(text: string, patterns: string[], event: EventDates): string | undefined {
   const bare = oneLine(
     text
+      .normalize('NFKC')
       .replace(WEEKDAY, '')
       .replace(FILLER, ' ')
       .replace(/\bsept\b/i, 'Sep'),

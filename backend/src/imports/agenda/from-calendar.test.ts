@@ -66,6 +66,14 @@ test.each([
   expect(skipped).toMatchObject([{ row: 2, reason: expect.stringContaining(reason) }]);
 });
 
+test('spaces at the ends of lines change nothing', async () => {
+  const { sessions } = await agendaFrom(
+    aCalendar(anEvent(...TALK, AT_NOON)).replaceAll('\n', ' \n'),
+  );
+
+  expect(sessions).toMatchObject([{ title: 'Talk', startsAt: '2027-03-09T12:00:00.000Z' }]);
+});
+
 test('every calendar in a file is read', async () => {
   const calendar = aCalendar(anEvent(...TALK, AT_NOON));
 

@@ -4,10 +4,13 @@ import { refuseFile, Skip, type Entry } from '../reading.ts';
 import { excerpt, quoted } from '../wording.ts';
 import { minutesAfter, NO_END, NO_START, type SessionDraft } from './session-row.ts';
 
+// Spaces before a folded line's continuation are part of its text.
+const TRAILING_SPACES = /(?<! ) +\n(?![ \t])/g;
+
 function parseEvents(text: string): ICAL.Component[] {
   try {
     // The parser gives one calendar as it is, and several as a list.
-    const parsed = ICAL.parse(text.trim());
+    const parsed = ICAL.parse(text.trim().replace(TRAILING_SPACES, '\n'));
     const calendars: unknown[][] = parsed[0] === 'vcalendar' ? [parsed] : parsed;
     return calendars.flatMap((data) => new ICAL.Component(data).getAllSubcomponents('vevent'));
   } catch (error) {

@@ -45,6 +45,8 @@ test.each([
   ['Start Date,Start Time,End Date,End Time', '3/9/2027,1 pm,3/9/2027,2:30 pm'],
   ['Start date,End date', '09-03-2027 13:00,09-03-2027 14:30'],
   ['Start,End', '2027-03-09T07:00:00-05:00,2027-03-09T13:30:00.000Z'],
+  ['Start,End', '46455.541667,0.604167'],
+  ['Start,Duration', '２０２７-03-09 １３:00,90.0'],
   ['When', '2027-03-09 13:00-14:30'],
   ['Start,Duration', '9 March 2027 13:00,90'],
   ['Start,Duration', '2027-03-09 13:00,1:30'],
@@ -99,6 +101,12 @@ test.each([
   const { skipped } = await agendaFrom(aTalk(date, time));
 
   expect(skipped).toEqual([{ row: 2, title: 'Talk', reason: expect.stringContaining(reason) }]);
+});
+
+test('a small bare duration, which may mean hours, is skipped', async () => {
+  const { skipped } = await agendaFrom(lines('Title,Start,Duration', 'Talk,9 March 13:00,2'));
+
+  expect(skipped[0].reason).toMatch(/could be hours or minutes/);
 });
 
 test('a date whose day and month the event does not settle is refused', async () => {

@@ -2,7 +2,7 @@ import { MAX_SESSIONS } from '@wellmet/contract/agenda';
 import type { EditionSummary } from '@wellmet/contract/editions';
 import type { Columns } from '@wellmet/contract/imports';
 import { eventDayAt, wallClockAt } from '@wellmet/contract/time';
-import { openFile, type Spreadsheet } from '../files/open-file.ts';
+import type { OpenFile, Spreadsheet } from '../files/open-file.ts';
 import { layoutOf, readTable, warnOfChoices } from '../files/table.ts';
 import {
   readEntries,
@@ -76,9 +76,8 @@ async function readSheet(file: Spreadsheet, upload: Upload): Promise<Reading<Ses
   };
 }
 
-export async function readSessions(upload: Upload): Promise<Reading<SessionRow>> {
+export async function readSessions(file: OpenFile, upload: Upload): Promise<Reading<SessionRow>> {
   const { edition } = upload;
-  const file = openFile(upload);
   switch (file.format) {
     case 'calendar':
       return checkAll(calendarEntries(file.text, edition.timezone), edition);

@@ -22,12 +22,21 @@ const TIME = new RegExp(
 const RANGE_SEPARATOR = / ?[-‐‑–—−] ?| (?:to|until|bis) /gi;
 // In "2027-03-09T09:00-05:00" the dash begins an offset, and in "09:00-10:00" an end.
 const ENDS_IN_OFFSET = /(\dT\d\d:\d\d|:\d\d:\d\d(\.\d+)?|utc|gmt) ?-\d\d?(:?\d\d)?$/i;
+// A cell that has lost its format shows Excel's day number and a fraction of a day. 0.30 is 00:30.
+const EXCEL_NUMBER = /^(?!0\.[0-5]\d$)(?:0|(\d{5}))[.,](\d+)$/;
 const LONGEST_TIME = 120;
 export const HALF_DAY_MINUTES = 12 * 60;
 
 function offsetOf({ utc, sign, hours, minutes = '0' }: Record<string, string>): number | undefined {
   if (sign) return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
   return utc ? 0 : undefined;
+}
+
+function parseExcelNumber(text: string): WrittenTime | undefined {
+  const [, date = '', fraction] = EXCEL_NUMBER.exec(text) ?? [];
+  if (!fraction) return undefined;
+  const minutes = Math.round(Number(`0.${fraction}`) * 24 * 60);
+  return { date, hour: Math.floor(minutes / 60), minute: minutes % 60 };
 }
 
 function parseTime(text: string): WrittenTime | undefined {
@@ -66,7 +75,7 @@ function completeStart(start: WrittenTime, end: WrittenTime): WrittenTime {
 /** The time in a cell, or the two of a range such as "09:30–10:15". Empty if it holds neither. */
 export function timesIn(cell: string): WrittenTime[] {
   if (cell.length > LONGEST_TIME) return [];
-  const text = oneLine(cell)
+  const text = oneLine(cell.normalize('NFKC'))
     .replace(/(12 )?\bnoon/i, '12 pm')
     .replace(/midnight/i, '24:00');
 
@@ -78,16 +87,17 @@ export function timesIn(cell: string): WrittenTime[] {
       if (start && end && (start.date || !end.date)) return [completeStart(start, end), end];
     }
   }
-  const time = parseTime(text);
+  const time = parseExcelNumber(text) ?? parseTime(text);
   return time ? [time] : [];
 }
 
 const CLOCK_DURATION = /^(\d{1,2}):(\d\d)(?::00)?$/;
 const WORDED_DURATION =
-  /^(?:pt)?(?:(\d{1,2}(?:\.\d+)?) ?h(?:ours?|rs?)?)? ?(?:(\d{1,4}) ?(?:m|mins?|minutes?)?)?\.?$/i;
+  /^(?:pt)?(?:(\d{1,2}(?:\.\d+)?) ?h(?:ours?|rs?)?)? ?(?:(\d{1,4})(?:\.0+)? ?(?:m|mins?|minutes?)?)?\.?$/i;
 
-export function minutesIn(duration: string): number {
-  if (/^[1-4]$/.test(duration)) {
+export function minutesIn(cell: string): number {
+  const duration = cell.normalize('NFKC');
+  if (/^[1-4]([.,]\d+)?$/.test(duration)) {
     throw new Skip(`The duration ${quoted(duration)} could be hours or minutes. Add “h” or “min”.`);
   }
   const parts = CLOCK_DURATION.exec(duration) ?? WORDED_DURATION.exec(duration.replace(',', '.'));

@@ -3,7 +3,7 @@ import { MAX_IMPORTED_ATTENDEES, type Columns } from '@wellmet/contract/imports'
 import { invitee, type Invitee } from '@wellmet/contract/invitations';
 import { guessColumns } from '../files/header.ts';
 import { holdsAddress, tidyCell } from '../files/lines.ts';
-import { openFile } from '../files/open-file.ts';
+import type { OpenFile } from '../files/open-file.ts';
 import {
   entriesOf,
   layoutOf,
@@ -94,8 +94,7 @@ function isAddressList({ header, lines }: Table): boolean {
   );
 }
 
-export async function readAttendees(upload: Upload): Promise<Reading<Invitee>> {
-  const file = openFile(upload);
+export async function readAttendees(file: OpenFile, upload: Upload): Promise<Reading<Invitee>> {
   if (file.format === 'calendar' || file.format === 'json') {
     refuseFile('That is a calendar or a JSON file. Attendees come from a CSV or XLSX file.');
   }

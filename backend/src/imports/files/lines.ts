@@ -19,6 +19,7 @@ const GUARDING_APOSTROPHE = /^'(?=[=+\-@])/;
 
 export function tidyCell(cell: string): string {
   return cell
+    .normalize()
     .replace(INVISIBLE, '')
     .replace(ANY_SPACE, ' ')
     .trim()

@@ -47,7 +47,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   }
   const sheets = await readExcelFile(bytes).catch(refuseAsDamaged);
   return sheets.map(({ sheet, data }) => ({
-    name: tidyCell(sheet).normalize(),
+    name: tidyCell(sheet),
     lines: data
       .map((cells, index) => ({ row: index + 1, cells: cells.map(textOf) }))
       .filter(countFilled),
