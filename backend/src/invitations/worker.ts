@@ -1,5 +1,5 @@
 import type PgBoss from 'pg-boss';
-import type { Db } from '../db/query.ts';
+import { forJobs, type Db } from '../db/query.ts';
 import { Refusal } from '../http/errors.ts';
 import { createRateLimit, DAY_SECONDS } from '../http/rate-limit.ts';
 import type { Parts } from '../parts.ts';
@@ -20,7 +20,7 @@ const MAILS_PER_JOB = 50;
 
 /** A job holds nothing: it sends whatever is due in `invitation_mails`. */
 export async function wakeInvitationWorker(db: Db, jobs: PgBoss): Promise<void> {
-  await jobs.send(QUEUE, {}, { db: { executeSql: (text, values) => db.query(text, values) } });
+  await jobs.send(QUEUE, {}, { db: forJobs(db) });
 }
 
 /** The mail server is up, and objects to this one address or text. */

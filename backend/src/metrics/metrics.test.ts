@@ -1,3 +1,4 @@
+import { aDirectThread, generalOf, say } from '@wellmet/test/builders/chat';
 import { aDoor, aScan, invite, metricsOf, sendScans } from '@wellmet/test/builders/door';
 import { anAttendee, anEdition, join } from '@wellmet/test/builders/editions';
 import { aConnectedPair, ask } from '@wellmet/test/builders/networking';
@@ -69,4 +70,15 @@ test('a connection counts only for the edition where the pair met', async () => 
   for (const user of [rita, marta]) await join(user, nextYear);
 
   expect((await metricsOf(nextYear)).connectionsMade).toBe(0);
+});
+
+test("messages count the edition's channels and the threads of pairs who met there", async () => {
+  const { edition, rita, thread } = await aDirectThread();
+  const elsewhere = await anEdition({ organizer: rita });
+
+  await say(rita, thread, 'One', 'Two');
+  await say(rita, await generalOf(edition), 'Three');
+  await say(rita, await generalOf(elsewhere), 'Not counted');
+
+  expect((await metricsOf(edition)).messagesSent).toBe(3);
 });

@@ -58,9 +58,11 @@ export function AttendeeSheet({ attendee, onClose }: Props): ReactNode {
     <Sheet title={name} onClose={onClose}>
       <Column>
         {attendee.company !== '' && <Text>{attendee.company}</Text>}
-        <Text color="muted" selectable>
-          {attendee.email}
-        </Text>
+        {name !== attendee.email && (
+          <Text color="muted" selectable>
+            {attendee.email}
+          </Text>
+        )}
       </Column>
       <AttendeeTags attendee={attendee} />
       {attendee.invited && <Notice icon="mail-outline" text={t('attendees.invitedText')} />}

@@ -13,10 +13,14 @@ import { joinFacts } from '@/locales/phrases';
 import { savedMe } from '@/store/saved/accounts';
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
 
+// A longer name in large type would push the code off a small screen.
+const LONGEST_LARGE_NAME = 30;
+
 export function BadgeCard({ badge }: { badge: Badge }): ReactNode {
   const { t } = useTranslation();
   const edition = useOpenEdition();
   const me = useAppSelector(savedMe.select);
+  const name = me?.name ?? '';
 
   return (
     <View style={styles.card}>
@@ -30,8 +34,13 @@ export function BadgeCard({ badge }: { badge: Badge }): ReactNode {
         </Text>
       </Column>
       <Column style={styles.owner}>
-        <Text preset="title" color="teal" role="heading" centered>
-          {me?.name}
+        <Text
+          preset={name.length > LONGEST_LARGE_NAME ? 'heading' : 'title'}
+          color="teal"
+          role="heading"
+          centered
+        >
+          {name}
         </Text>
         {Boolean(me?.company) && (
           <Text color="muted" centered>

@@ -19,7 +19,7 @@ export const attendees = {
     organizers: 'There is no organizer',
   },
   emptyText: 'People appear here when they join with the invite code, or when you add them.',
-  emptyFilterText: 'The filter leaves out everyone else.',
+  emptyFilterText: 'A filter is on, so not everyone is shown.',
   showAll: 'Show everyone',
   checkIn: 'Check in at the entrance',
   add: {
