@@ -1,5 +1,7 @@
+import { addDaysToDate } from '@wellmet/contract/time';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
 
 const PATTERNS = {
   day: 'd',
@@ -39,4 +41,11 @@ export function formatDateRange(range: DateRange): string {
   return range.startDate.startsWith(year)
     ? `${formatShortDateRange(range)} ${year}`
     : `${formatDate(range.startDate, 'withYear')} – ${formatDate(range.endDate, 'withYear')}`;
+}
+
+/** "Today", "Yesterday" or "Tue 9 Mar", with the year if it is not this one. */
+export function formatRelativeDay(date: string, today: string): string {
+  if (date === today) return t('common.today');
+  if (date === addDaysToDate(today, -1)) return t('common.yesterday');
+  return formatDate(date, date.startsWith(today.slice(0, 4)) ? 'withWeekday' : 'withYear');
 }

@@ -39,7 +39,7 @@ export function Screen(props: ScreenProps): ReactNode {
           />
         )}
         <Column fill>{typeof title === 'string' ? <TopBarTitle title={title} /> : title}</Column>
-        {actions}
+        {actions || <View style={styles.margin} />}
       </TopBar>
       <OfflineBar />
       {children}

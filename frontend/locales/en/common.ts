@@ -12,6 +12,8 @@ export const common = {
   remove: 'Remove',
   removeNamed: 'Remove {{name}}',
   save: 'Save',
+  today: 'Today',
+  yesterday: 'Yesterday',
   undo: 'Undo',
   tryAgain: 'Try again',
   search: 'Search',
