@@ -11,15 +11,18 @@ export function listChannels(
 ): Promise<Channel[]> {
   return allRows<Channel>(
     db,
-    `SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, threads.id AS "threadId",
-       channels.edition_id AS "editionId", channels.name, channels.archived,
-       ${VIEWER_HAS_JOINED} AS joined
-     FROM memberships
-     JOIN channels ON channels.edition_id = memberships.edition_id
-     JOIN threads ON threads.id = channels.id
-     WHERE memberships.user_id = $1
-       AND ($2::uuid IS NULL OR channels.edition_id = $2) AND ($3::uuid IS NULL OR channels.id = $3)
-     ORDER BY channels.joined_on_arrival DESC, channels.name, channels.id`,
+    {
+      name: 'list-channels',
+      text: `SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, threads.id AS "threadId",
+         channels.edition_id AS "editionId", channels.name, channels.archived,
+         ${VIEWER_HAS_JOINED} AS joined
+       FROM memberships
+       JOIN channels ON channels.edition_id = memberships.edition_id
+       JOIN threads ON threads.id = channels.id
+       WHERE memberships.user_id = $1
+         AND ($2::uuid IS NULL OR channels.edition_id = $2) AND ($3::uuid IS NULL OR channels.id = $3)
+       ORDER BY channels.joined_on_arrival DESC, channels.name, channels.id`,
+    },
     [userId, only.editionId, only.channelId],
   );
 }

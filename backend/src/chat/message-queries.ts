@@ -73,14 +73,17 @@ export function insertMessage(
 ): Promise<Message> {
   return onlyRow<Message>(
     db,
-    `WITH counted AS (
-       UPDATE threads SET last_seq = last_seq + 1 WHERE id = $2 RETURNING id, type, last_seq
-     ),
-     stored AS (
-       INSERT INTO messages (thread_id, seq, sender_id, client_id, body)
-       SELECT id, last_seq, $3, $4, $5 FROM counted RETURNING *
-     )
-     SELECT ${MESSAGE_COLUMNS} FROM stored messages, counted threads`,
+    {
+      name: 'insert-message',
+      text: `WITH counted AS (
+         UPDATE threads SET last_seq = last_seq + 1 WHERE id = $2 RETURNING id, type, last_seq
+       ),
+       stored AS (
+         INSERT INTO messages (thread_id, seq, sender_id, client_id, body)
+         SELECT id, last_seq, $3, $4, $5 FROM counted RETURNING *
+       )
+       SELECT ${MESSAGE_COLUMNS} FROM stored messages, counted threads`,
+    },
     [null, message.threadId, senderId, message.clientId, message.body],
   );
 }

@@ -61,17 +61,20 @@ export const THREAD_SUMMARY_COLUMNS = `threads.id, threads.last_seq AS "lastSeq"
 export function listDirectThreads(db: Db, userId: string): Promise<DirectThread[]> {
   return allRows<DirectThread>(
     db,
-    `SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, ${CONNECTED_AT} AS "connectedAt",
-       ${EDITION_SUMMARY_JSON} AS "editionMet",
-       (
-         SELECT CASE WHEN ${HAS_TIE_TO_VIEWER}
-           THEN seen.person ELSE ${nameOnlyPerson('seen.id', 'seen.name')} END
-         FROM ${SEEN_BY_VIEWER} seen WHERE seen.id = ${OTHER_ID}
-       ) AS person
-     FROM threads JOIN editions ON editions.id = threads.edition_id
-     WHERE ${IS_VIEWERS_DIRECT_THREAD}
-       AND (threads.last_seq > 0 OR ${CONNECTED_AT} IS NOT NULL)
-     ORDER BY threads.id`,
+    {
+      name: 'list-direct-threads',
+      text: `SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, ${CONNECTED_AT} AS "connectedAt",
+         ${EDITION_SUMMARY_JSON} AS "editionMet",
+         (
+           SELECT CASE WHEN ${HAS_TIE_TO_VIEWER}
+             THEN seen.person ELSE ${nameOnlyPerson('seen.id', 'seen.name')} END
+           FROM ${SEEN_BY_VIEWER} seen WHERE seen.id = ${OTHER_ID}
+         ) AS person
+       FROM threads JOIN editions ON editions.id = threads.edition_id
+       WHERE ${IS_VIEWERS_DIRECT_THREAD}
+         AND (threads.last_seq > 0 OR ${CONNECTED_AT} IS NOT NULL)
+       ORDER BY threads.id`,
+    },
     [userId],
   );
 }
@@ -92,16 +95,19 @@ export function findAccess(
 ): Promise<ThreadAccess | undefined> {
   return firstRow<ThreadAccess>(
     db,
-    `SELECT threads.id, threads.last_seq AS "lastSeq", threads.revision, ${READERS_COLUMNS},
-       CASE threads.type
-         WHEN 'direct' THEN ${CONNECTED_AT} IS NOT NULL ELSE NOT channels.archived
-       END AS "canPost",
-       ${VIEWER_HAS_JOINED} AS "hasJoined", ${BLOCKED_WITH_VIEWER} AS "blockedIds"
-     FROM threads LEFT JOIN channels ON channels.id = threads.id
-     WHERE threads.id = $2 AND (
-       ${IS_VIEWERS_DIRECT_THREAD}
-       OR EXISTS (SELECT FROM memberships WHERE user_id = $1 AND edition_id = channels.edition_id)
-     )`,
+    {
+      name: 'find-thread-access',
+      text: `SELECT threads.id, threads.last_seq AS "lastSeq", threads.revision, ${READERS_COLUMNS},
+         CASE threads.type
+           WHEN 'direct' THEN ${CONNECTED_AT} IS NOT NULL ELSE NOT channels.archived
+         END AS "canPost",
+         ${VIEWER_HAS_JOINED} AS "hasJoined", ${BLOCKED_WITH_VIEWER} AS "blockedIds"
+       FROM threads LEFT JOIN channels ON channels.id = threads.id
+       WHERE threads.id = $2 AND (
+         ${IS_VIEWERS_DIRECT_THREAD}
+         OR EXISTS (SELECT FROM memberships WHERE user_id = $1 AND edition_id = channels.edition_id)
+       )`,
+    },
     [userId, threadId],
   );
 }
