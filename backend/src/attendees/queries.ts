@@ -22,6 +22,7 @@ const FILTERS: Record<AttendeeFilter, string> = {
   organizers: `role = 'organizer'`,
 };
 
+/** The page is chosen first, so that check-ins and access lists are read for its rows only. */
 export function listAttendees(
   db: Db,
   editionId: string,
@@ -30,14 +31,17 @@ export function listAttendees(
 ): Promise<Attendee[]> {
   return allRows<Attendee>(
     db,
-    `SELECT ${ATTENDEE_COLUMNS} FROM attendees
-     WHERE edition_id = $1 AND ${FILTERS[filter]}
-       AND search_text || ' ' || email LIKE ALL ($2)
-       AND ($3::uuid IS NULL
-         OR id IN (SELECT membership_id FROM session_access WHERE session_id = $3))
-       AND ($4::text IS NULL OR (${LISTED_AS}, id) > ($4, $5))
-     ORDER BY ${LISTED_AS}, id
-     LIMIT $6`,
+    `WITH page AS (
+       SELECT id FROM attendees
+       WHERE edition_id = $1 AND ${FILTERS[filter]}
+         AND search_text || ' ' || email LIKE ALL ($2)
+         AND ($3::uuid IS NULL
+           OR id IN (SELECT membership_id FROM session_access WHERE session_id = $3))
+         AND ($4::text IS NULL OR (${LISTED_AS}, id) > ($4, $5))
+       ORDER BY ${LISTED_AS}, id
+       LIMIT $6
+     )
+     SELECT ${ATTENDEE_COLUMNS} FROM page JOIN attendees USING (id) ORDER BY ${LISTED_AS}, id`,
     [editionId, likePatterns(q), allowedIn, after?.[0], after?.[1], PAGE_LIMIT],
   );
 }

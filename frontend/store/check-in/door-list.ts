@@ -41,8 +41,9 @@ export function withOwnScans(list: DoorList, scans: DoorScan[], undone: DoorScan
   const undoneIds = new Set(undone.map(({ scan }) => scan.id));
   for (const { scan, badgeHash } of scans) {
     const person = findPerson(result, badgeHash);
-    if (!person || undoneIds.has(scan.id)) continue;
-    const checkIns = { [placeOf(scan.sessionId)]: scan.at, ...person.checkIns };
+    const place = placeOf(scan.sessionId);
+    if (!person || person.checkIns[place] || undoneIds.has(scan.id)) continue;
+    const checkIns = { ...person.checkIns, [place]: scan.at };
     result.newer.set(badgeHash, { ...person, checkIns });
   }
   return result;
