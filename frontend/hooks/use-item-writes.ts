@@ -12,13 +12,13 @@ interface ItemActions<Item> {
 /** Queues an organizer's edits to the open edition. */
 export function useItemWrites<Item extends Editable>(writes: ItemWrites<Item>): ItemActions<Item> {
   const dispatch = useAppDispatch();
-  const editionId = useOpenEdition().id;
+  const { id: editionId, timezone } = useOpenEdition();
 
   return {
     save(item, before) {
       const changes = before && changesBetween(before, item);
       if (changes && Object.keys(changes).length === 0) return;
-      dispatch(writes.save.queue({ editionId, item, changes }));
+      dispatch(writes.save.queue({ editionId, item, changes, enteredInZone: timezone }));
     },
     remove(item) {
       dispatch(writes.remove.queue({ editionId, item }));

@@ -15,7 +15,10 @@ export async function readAgendaVersion(db: Db, editionId: string): Promise<stri
   return version;
 }
 
-function readZoneAndMap(db: Db, editionId: string): Promise<Pick<Agenda, 'timezone' | 'map'>> {
+export function readZoneAndMap(
+  db: Db,
+  editionId: string,
+): Promise<Pick<Agenda, 'timezone' | 'map'>> {
   return onlyRow(
     db,
     `SELECT timezone, (

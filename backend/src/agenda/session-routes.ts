@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SESSIONS, newSession, sessionFields } from '@wellmet/contract/agenda';
 import { Router } from 'express';
 import { editorOf, patched, refuseIfFull, refuseOnKey } from '../edition-editor/editing.ts';
+import { bodyInCurrentZone } from '../edition-editor/zone-correction.ts';
 import { orNotFound } from '../http/errors.ts';
 import { idParam, requireOrganizer } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
@@ -31,8 +32,9 @@ export function sessionRoutes(parts: Parts): Router {
 
   router.post('/editions/:editionId/sessions', async (request, response) => {
     const { editionId } = await requireOrganizer(pool, request);
-    const input = { id: randomUUID(), ...newSession.parse(request.body) };
     const session = await edit(editionId, async (db) => {
+      const body = await bodyInCurrentZone(db, editionId, request);
+      const input = { id: randomUUID(), ...newSession.parse(body) };
       const existing = await findSession(db, editionId, input.id);
       if (existing) return existing;
       refuseIfFull(await countSessions(db, editionId), MAX_SESSIONS, 'sessions');
@@ -47,7 +49,8 @@ export function sessionRoutes(parts: Parts): Router {
     const sessionId = idParam(request, 'sessionId');
     const session = await edit(editionId, async (db) => {
       const stored = orNotFound(await findSession(db, editionId, sessionId));
-      const changed = patched(stored, request.body, sessionFields);
+      const body = await bodyInCurrentZone(db, editionId, request);
+      const changed = patched(stored, body, sessionFields);
       await updateSession(db, editionId, changed)
         .catch(refuseUnknownRoom)
         .catch(refuseUnknownTrack);

@@ -34,6 +34,21 @@ describe('correcting the zone', () => {
     ]);
   });
 
+  test('keeps the clock time of an edit that was entered before it and sent after', async () => {
+    const edition = await anEdition({ timezone: 'Europe/Lisbon' });
+    const session = await aSession(edition);
+    await change(edition, { timezone: 'America/Los_Angeles' });
+
+    const { body } = await edition.organizer
+      .patch(`${edition.path}/sessions/${session.id}?enteredInZone=Europe/Lisbon`)
+      .send({ endsAt: '2027-03-09T12:00:00Z' });
+
+    expect(body).toMatchObject({
+      startsAt: '2027-03-09T18:00:00.000Z',
+      endsAt: '2027-03-09T20:00:00.000Z',
+    });
+  });
+
   test('keeps the length of a session whose clock times no longer make sense', async () => {
     const edition = await anEdition({ timezone: 'Europe/Berlin' });
     // From 02:45 to 02:15, across the hour at which Berlin's clocks go back.

@@ -1,7 +1,35 @@
+import { editionFields } from '@wellmet/contract/editions';
+import { instant } from '@wellmet/contract/fields';
 import { instantAt, wallClockAt } from '@wellmet/contract/time';
+import type { Request } from 'express';
+import { z } from 'zod';
+import { readZoneAndMap } from '../agenda/queries.ts';
 import { listSessions } from '../agenda/session-queries.ts';
 import type { Db } from '../db/query.ts';
 import { setSessionTimes } from './queries.ts';
+
+const zoneQuery = z.object({ enteredInZone: editionFields.shape.timezone.optional() });
+const enteredTimes = z.looseObject({ startsAt: instant, endsAt: instant }).partial();
+
+function sameClockTime(time: string, oldZone: string, newZone: string): string {
+  return instantAt(wallClockAt(time, oldZone), newZone);
+}
+
+/** A session that waited on a phone while the zone was corrected keeps its clock times too. */
+export async function bodyInCurrentZone(
+  db: Db,
+  editionId: string,
+  request: Request,
+): Promise<unknown> {
+  const { enteredInZone } = zoneQuery.parse(request.query);
+  const { timezone } = await readZoneAndMap(db, editionId);
+  if (!enteredInZone || enteredInZone === timezone) return request.body;
+
+  const body = enteredTimes.parse(request.body);
+  body.startsAt &&= sameClockTime(body.startsAt, enteredInZone, timezone);
+  body.endsAt &&= sameClockTime(body.endsAt, enteredInZone, timezone);
+  return body;
+}
 
 /** Moves every session so that the new zone's clocks show what the old zone's did. */
 export async function keepClockTimes(
@@ -12,9 +40,9 @@ export async function keepClockTimes(
 ): Promise<void> {
   // Converting is slow, and sessions share few distinct times.
   const converted = new Map<string, string>();
-  function convert(instant: string): string {
-    const moved = converted.get(instant) ?? instantAt(wallClockAt(instant, oldZone), newZone);
-    converted.set(instant, moved);
+  function convert(time: string): string {
+    const moved = converted.get(time) ?? sameClockTime(time, oldZone, newZone);
+    converted.set(time, moved);
     return moved;
   }
 

@@ -20,7 +20,12 @@ export const agendaApi = api.injectEndpoints({
         path: `/editions/${editionId}/schedule/${sessionId}`,
       }),
     }),
-    saveSession: build.mutation<Session, ItemSave<Session>>({ query: saveTo('sessions') }),
+    saveSession: build.mutation<Session, ItemSave<Session>>({
+      query: (save) => ({
+        ...saveTo('sessions')(save),
+        params: { enteredInZone: save.enteredInZone },
+      }),
+    }),
     deleteSession: build.mutation<null, ItemEdit<Session>>({ query: deleteFrom('sessions') }),
     saveRoom: build.mutation<Room, ItemSave<Room>>({ query: saveTo('rooms') }),
     deleteRoom: build.mutation<null, ItemEdit<Room>>({ query: deleteFrom('rooms') }),

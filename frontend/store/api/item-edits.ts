@@ -13,6 +13,8 @@ export interface ItemEdit<Item> {
 export interface ItemSave<Item> extends ItemEdit<Item> {
   /** Absent for a new item. Only these are sent, so another organizer's edits are not undone. */
   changes?: Partial<Item>;
+  /** The edition's zone at the time of the edit. It may be corrected before this is sent. */
+  enteredInZone: string;
 }
 
 export function changesBetween<Fields extends object>(

@@ -6,6 +6,13 @@ import { removeMap } from '../writes/edition-editor';
 import { after, savedCopy } from './copy';
 import { withItem, withoutId } from './lists';
 
+function withoutTrack(agenda: Agenda, id: string): Agenda {
+  const sessions = agenda.sessions.map((session) =>
+    session.trackId === id ? { ...session, trackId: null } : session,
+  );
+  return { ...agenda, sessions, tracks: withoutId(agenda.tracks, id) };
+}
+
 export const savedAgenda = savedCopy<Agenda>({
   name: 'agenda',
   endpoint: agendaApi.endpoints.agenda,
@@ -33,10 +40,7 @@ export const savedAgenda = savedCopy<Agenda>({
       ...agenda,
       tracks: withItem(agenda.tracks, result),
     })),
-    after(trackWrites.remove, (agenda, { input }) => ({
-      ...agenda,
-      tracks: withoutId(agenda.tracks, input.item.id),
-    })),
+    after(trackWrites.remove, (agenda, { input }) => withoutTrack(agenda, input.item.id)),
     after(removeMap, (agenda) => ({ ...agenda, map: null })),
   ],
 });

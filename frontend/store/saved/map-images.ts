@@ -15,6 +15,9 @@ export const mapImagesSlice = createSlice({
   name: 'mapImages',
   initialState: (): MapImagesState => ({}),
   reducers: {
+    keptOnly(state, { payload: urls }: PayloadAction<string[]>) {
+      for (const url of Object.keys(state)) if (!urls.includes(url)) delete state[url];
+    },
     located(state, { payload }: PayloadAction<{ url: string; uri: string | null }>) {
       state[payload.url] = payload.uri;
     },
@@ -44,6 +47,7 @@ export function syncMapImages(): AppThunk<Promise<void>> {
     turns.take('map-images', async () => {
       const urls = selectMapUrls(getState());
       await imageStore.keepOnly(urls);
+      dispatch(mapImagesSlice.actions.keptOnly(urls));
       for (const url of urls) {
         const uri =
           (await imageStore.find(url)) ?? (await dispatch(download(url)).catch(() => null));
