@@ -103,9 +103,10 @@ export function AgendaScreen(): ReactNode {
         )}
       </PageHeader>
       <SessionList
+        key={JSON.stringify([day, trackIds, query, scope])}
         source={source}
         slots={filterSlots(timetable.slots, { day, trackIds, query, sessionIds })}
-        filters={[day, trackIds, query, scope]}
+        isSearch={Boolean(query)}
         SlotRow={AgendaRow}
         empty={whyEmpty()}
       />

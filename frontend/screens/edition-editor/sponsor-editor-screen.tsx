@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  MAX_SPONSOR_DESCRIPTION_LENGTH,
+  sponsorFields,
+  TIERS,
+  type Sponsor,
+  type SponsorFields,
+} from '@wellmet/contract/sponsors';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { blankSponsor } from '@/components/edition-editor/blanks';
+import { LogoPicker } from '@/components/edition-editor/logo-picker';
+import { FormField } from '@/components/forms/form-field';
+import { DeleteButton } from '@/components/manage/delete-button';
+import { ScrollScreen } from '@/components/shell/scroll-screen';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { PillSwitch } from '@/components/ui/pill-switch';
+import { Text } from '@/components/ui/text';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useItemWrites } from '@/hooks/use-item-writes';
+import { useAppDispatch } from '@/hooks/use-store';
+import { showToast } from '@/store/toast';
+import { sponsorWrites } from '@/store/writes/sponsors';
+
+/** Without a sponsor it makes a new one. */
+export function SponsorEditorScreen({
+  route,
+}: StaticScreenProps<{ sponsor?: Sponsor }>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const writes = useItemWrites(sponsorWrites);
+  const before = route.params.sponsor;
+  const [opened] = useState(() => before ?? blankSponsor());
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(sponsorFields),
+    defaultValues: opened,
+  });
+  const tier = useController({ control, name: 'tier' }).field;
+  const guard = useDiscardGuard(useFormState({ control }).isDirty);
+
+  function save(fields: SponsorFields): void {
+    const sponsor = { ...opened, ...fields };
+    writes.save(sponsor, before);
+    guard.release();
+    if (before) {
+      navigation.goBack();
+    } else {
+      navigation.dispatch(StackActions.replace('SponsorEditor', { sponsor }));
+      dispatch(showToast({ message: t('manage.sponsors.logoNow') }));
+    }
+  }
+
+  function remove(): void {
+    writes.remove(opened);
+    guard.release();
+    navigation.goBack();
+  }
+
+  const bin = before && (
+    <DeleteButton
+      title={t('manage.sponsors.delete')}
+      name={before.name}
+      text={t('manage.sponsors.deleteText')}
+      onDelete={remove}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      title={t(before ? 'manage.sponsors.edit' : 'manage.sponsors.add')}
+      actions={bin}
+      guard={guard}
+      footer={<Button title={t('common.save')} onPress={handleSubmit(save)} />}
+    >
+      {before && <LogoPicker sponsor={before} />}
+      <FormField control={control} name="name" label={t('manage.name')} autoCapitalize="words" />
+      <Column gap="xs">
+        <Text preset="bodyStrong">{t('manage.sponsors.tier')}</Text>
+        <PillSwitch
+          options={TIERS.map((value) => ({ value, title: t(`sponsors.tiers.${value}`) }))}
+          value={tier.value}
+          onPress={tier.onChange}
+        />
+      </Column>
+      <FormField
+        control={control}
+        name="url"
+        label={t('manage.sponsors.url')}
+        placeholder={t('manage.sponsors.urlExample')}
+        icon="link-outline"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="description"
+        label={t('manage.description')}
+        limit={MAX_SPONSOR_DESCRIPTION_LENGTH}
+        multiline
+      />
+      {!before && <Notice icon="image-outline" text={t('manage.sponsors.logoLater')} />}
+    </ScrollScreen>
+  );
+}
