@@ -1,6 +1,8 @@
+import { ChannelsScreen } from '@/screens/channels/channels-screen';
 import { ThreadScreen } from '@/screens/chat/thread-screen';
+import { ReportsScreen } from '@/screens/reports/reports-screen';
 
 export const chatScreens = {
   anywhere: { Thread: ThreadScreen },
-  inEdition: {},
+  inEdition: { Channels: ChannelsScreen, Reports: ReportsScreen },
 };

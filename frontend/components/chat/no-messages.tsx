@@ -1,0 +1,27 @@
+import type { Thread } from '@wellmet/contract/channels';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SavedReasons } from '@/components/people/saved-reasons';
+import { Column } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/states';
+import { useAppSelector } from '@/hooks/use-store';
+import { shortNameOf } from '@/locales/phrases';
+import { selectContactOfThread } from '@/store/selectors/inbox';
+
+/** With a contact, it recalls why the two connected, which is something to open with. */
+export function NoMessages({ thread }: { thread: Thread }): ReactNode {
+  const { t } = useTranslation();
+  const contact = useAppSelector((state) => selectContactOfThread(state, thread.id));
+  const greeting = contact && t('chat.start.direct', { name: shortNameOf(contact.person) });
+
+  return (
+    <Column centered>
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t('chat.noMessages')}
+        text={thread.type === 'channel' ? t('chat.start.channel') : greeting}
+      />
+      {contact && <SavedReasons person={contact.person} reasons={contact.reasons} />}
+    </Column>
+  );
+}
