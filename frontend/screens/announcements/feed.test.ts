@@ -43,7 +43,7 @@ test('the time is the event’s, not the phone’s', async () => {
 
   await tap(/^Open announcements/);
 
-  await expectText('Tue 9 Mar · 09:12');
+  await expectText('9 Mar 2021 · 09:12');
 });
 
 test('an announcement can be read after a restart without a network', async () => {
