@@ -11,8 +11,11 @@ export interface Member {
 export function findMember(db: Db, userId: string, editionId: string): Promise<Member | undefined> {
   return firstRow<Member>(
     db,
-    `SELECT id AS "membershipId", user_id AS "userId", edition_id AS "editionId", role
-     FROM memberships WHERE user_id = $1 AND edition_id = $2`,
+    {
+      name: 'find-member',
+      text: `SELECT id AS "membershipId", user_id AS "userId", edition_id AS "editionId", role
+        FROM memberships WHERE user_id = $1 AND edition_id = $2`,
+    },
     [userId, editionId],
   );
 }

@@ -13,6 +13,7 @@ import { PageHeader } from '@/components/shell/page-header';
 import { Button } from '@/components/ui/button';
 import { SearchField } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/layout';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDecision } from '@/hooks/use-decision';
 import { useOpenEdition } from '@/hooks/use-open-edition';
 import { useAppSelector } from '@/hooks/use-store';
@@ -48,6 +49,8 @@ export function CheckInScreen(): ReactNode {
     stopSearching();
     void show(checkInByName(door, id));
   }
+
+  useAndroidBack(isSearching, stopSearching);
 
   return (
     <>

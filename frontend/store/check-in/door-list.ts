@@ -11,7 +11,7 @@ export interface DoorScan {
 }
 
 /** By badge hash. */
-export type People = ReadonlyMap<string, RosterEntry>;
+type People = ReadonlyMap<string, RosterEntry>;
 
 /** Everyone as this door knows them. It has two layers, so that a scan never copies the large one. */
 export interface DoorList {
