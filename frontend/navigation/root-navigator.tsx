@@ -43,7 +43,6 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Home,
         ...accountScreens.anywhere,
-        ...programmeScreens.anywhere,
         ...chatScreens.anywhere,
         ...announcementScreens.anywhere,
         ...networkingScreens.anywhere,
@@ -61,7 +60,11 @@ const RootStack = createNativeStackNavigator({
     },
     Organizing: {
       if: useIsOrganizing,
-      screens: { ...doorScreens.organizing, ...importScreens.organizing },
+      screens: {
+        ...programmeScreens.organizing,
+        ...doorScreens.organizing,
+        ...importScreens.organizing,
+      },
     },
   },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DaysOrSearch, SearchChip } from '@/components/agenda/filter-controls';
+import { DaysAndSearch } from '@/components/agenda/days-and-search';
 import { SessionCard } from '@/components/agenda/session-card';
 import { SessionList } from '@/components/agenda/session-list';
 import { PageHeader } from '@/components/shell/page-header';
@@ -52,9 +52,8 @@ export function SessionsPane(): ReactNode {
             title={t('manage.sessions.import')}
             onPress={() => navigation.navigate('Import', { kind: 'agenda' })}
           />
-          {hasSessions && <SearchChip filter={filter} />}
         </Row>
-        {hasSessions && <DaysOrSearch filter={filter} />}
+        {hasSessions && <DaysAndSearch filter={filter} />}
       </PageHeader>
       <SessionList
         key={`${day} ${query}`}

@@ -42,6 +42,7 @@ export function MapPin({ room: { name, mapX, mapY }, isChosen, onPress, style }:
 
   return (
     <Animated.View
+      pointerEvents="box-none"
       style={[
         styles.box,
         { left: `${mapX * 100}%`, top: `${mapY * 100}%`, flexDirection },
@@ -62,7 +63,6 @@ const styles = StyleSheet.create({
     marginTop: -BOX.height / 2,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   inFront: { zIndex: 1 },
   marker: { height: sizes.target, alignItems: 'center', gap: spacing.xs / 2 },

@@ -12,18 +12,21 @@ export function useMapGestures(
   const zoom = useSharedValue(WHOLE_MAP);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    'worklet';
     zoom.set(zoomed(layout, zoom.get(), scaleChange, { x: focalX, y: focalY }));
   });
 
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       zoom.set(panned(layout, zoom.get(), { x: changeX, y: changeY }));
     });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onStart((finger) => {
+      'worklet';
       const isZoomedIn = zoom.get().scale > 1;
       const goal = isZoomedIn ? WHOLE_MAP : zoomed(layout, WHOLE_MAP, DOUBLE_TAP_FACTOR, finger);
       zoom.set(withTiming({ ...goal }));

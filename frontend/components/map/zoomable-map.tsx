@@ -57,7 +57,7 @@ export function ZoomableMap({ map, rooms, chosenRoomId, onPressPin, onTapSpot }:
             accessibilityLabel={t('map.image')}
             allowDownscaling={false}
             cachePolicy="none"
-            style={StyleSheet.absoluteFill}
+            style={styles.image}
           />
           {rooms.map((room) => (
             <MapPin
@@ -82,4 +82,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.sand,
   },
+  image: { flex: 1, pointerEvents: 'none' },
 });

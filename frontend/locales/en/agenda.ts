@@ -1,7 +1,6 @@
 export const agenda = {
   scope: { all: 'All', mine: 'My schedule' },
-  search: 'Search title, speaker or room',
-  closeSearch: 'Close search',
+  search: 'Title, speaker or room',
   parts: { earlier: 'Earlier today', now: 'Now', next: 'Next' },
   localTime: '{{city}} time',
   timeSpan: '{{start}}–{{end}}',

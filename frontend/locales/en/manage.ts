@@ -59,7 +59,6 @@ export const manage = {
     title: 'Topics',
     count_one: '1 topic',
     count_other: '{{count, number}} topics',
-    add: 'Add topic',
     edit: 'Rename topic',
     empty: 'No topics yet',
     emptyText: 'Nobody gets suggestions until the event has topics.',

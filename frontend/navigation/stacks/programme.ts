@@ -17,13 +17,14 @@ import { SponsorsScreen } from '@/screens/sponsors/sponsors-screen';
 const WITH_MAP = { fullScreenGestureEnabled: false };
 
 export const programmeScreens = {
-  anywhere: {},
   inEdition: {
     SessionDetail: SessionDetailScreen,
     Map: { screen: MapScreen, options: WITH_MAP },
     Room: RoomScreen,
     Sponsors: SponsorsScreen,
     SponsorDetail: SponsorDetailScreen,
+  },
+  organizing: {
     SessionEditor: SessionEditorScreen,
     EditDetails: EditDetailsScreen,
     EditTopics: EditTopicsScreen,

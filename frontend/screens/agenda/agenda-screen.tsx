@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AgendaRow } from '@/components/agenda/agenda-row';
-import { DaysOrSearch, SearchChip } from '@/components/agenda/filter-controls';
+import { DaysAndSearch } from '@/components/agenda/days-and-search';
 import { SessionList } from '@/components/agenda/session-list';
 import { TrackFilter } from '@/components/agenda/track-filter';
+import { VenueChips } from '@/components/agenda/venue-chips';
 import { PageHeader } from '@/components/shell/page-header';
-import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/layout';
 import { PillSwitch } from '@/components/ui/pill-switch';
 import { EmptyState } from '@/components/ui/states';
@@ -22,7 +21,6 @@ const SCOPES = ['all', 'mine'] as const;
 
 export function AgendaScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const source = useSavedCopy(savedAgenda);
   const timetable = useAppSelector(selectTimetable);
   const filter = useAgendaFilter(timetable);
@@ -67,37 +65,20 @@ export function AgendaScreen(): ReactNode {
     );
   }
 
-  const places = (
-    <>
-      <Chip
-        icon="map-outline"
-        title={t('map.title')}
-        onPress={() => navigation.navigate('Map', {})}
-      />
-      <Chip
-        icon="ribbon-outline"
-        title={t('sponsors.title')}
-        onPress={() => navigation.navigate('Sponsors')}
-      />
-    </>
-  );
-
   return (
     <>
-      <PageHeader title={t('shell.tabs.Agenda')} actions={places}>
+      <PageHeader title={t('shell.tabs.Agenda')} actions={<VenueChips />}>
         {hasSessions && (
           <Column gap="xs">
-            <DaysOrSearch filter={filter} />
+            <DaysAndSearch filter={filter} />
             <Row wrap lineGap="none">
               <PillSwitch
-                dense
                 options={SCOPES.map((value) => ({ value, title: t(`agenda.scope.${value}`) }))}
                 value={scope}
                 onPress={setScope}
                 style={styles.scope}
               />
               <TrackFilter filter={filter} />
-              <SearchChip filter={filter} />
             </Row>
           </Column>
         )}

@@ -69,7 +69,7 @@ test('search finds a speaker on another day, without the accents', async () => {
   await openAgenda(await aTwoDayEdition());
   await tap('Search');
 
-  await type('Search title, speaker or room', 'soren');
+  await type('Title, speaker or room', 'soren');
 
   await expectText('Closing');
   await expectNoText('Lunch');

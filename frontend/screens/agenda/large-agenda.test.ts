@@ -74,6 +74,6 @@ test('all of it is there offline after a restart', async () => {
   await phone.restart();
 
   await tap('Agenda', 'Search');
-  await type('Search title, speaker or room', '2399');
+  await type('Title, speaker or room', '2399');
   await expectText('Talk 2399');
 });

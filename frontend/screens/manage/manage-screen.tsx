@@ -7,12 +7,14 @@ import { EditionPane } from '@/components/edition-editor/edition-pane';
 import { SessionsPane } from '@/components/manage/sessions-pane';
 import { Column } from '@/components/ui/layout';
 import { PillSwitch } from '@/components/ui/pill-switch';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { spacing } from '@/styles/tokens';
 
 const PANES = ['sessions', 'announcements', 'channels', 'edition'] as const;
 
 export function ManageScreen(): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [pane, setPane] = useState<(typeof PANES)[number]>('sessions');
 
   return (
@@ -22,7 +24,7 @@ export function ManageScreen(): ReactNode {
         options={PANES.map((value) => ({ value, title: t(`manage.panes.${value}`) }))}
         value={pane}
         onPress={setPane}
-        style={styles.switch}
+        style={[styles.switch, isNarrow && styles.widened]}
       />
       {pane === 'sessions' && <SessionsPane />}
       {pane === 'announcements' && <AnnouncementsPane />}
@@ -34,4 +36,5 @@ export function ManageScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   switch: { marginTop: spacing.md, marginHorizontal: spacing.lg },
+  widened: { marginHorizontal: spacing.xs },
 });
