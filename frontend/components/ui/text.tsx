@@ -39,6 +39,6 @@ export function SectionLabel(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexShrink: 1 },
+  wrapping: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });
