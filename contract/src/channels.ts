@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { DirectThread, ThreadSummary } from './chat.ts';
+import type { DirectThread, Message, ThreadSummary } from './chat.ts';
 import { id, requiredText } from './fields.ts';
 
 export const MAX_CHANNELS = 200;
@@ -17,6 +17,11 @@ export interface Channel extends ThreadSummary {
 }
 
 export type Thread = DirectThread | Channel;
+
+/** A channel's message on the organizer side, where blocks do not apply. */
+export interface Post extends Pick<Message, 'id' | 'seq' | 'body' | 'sentAt'> {
+  sender: { name: string } | null;
+}
 
 export const channelDetails = z.object({ name: requiredText(MAX_CHANNEL_NAME_LENGTH) });
 

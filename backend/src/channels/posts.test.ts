@@ -91,6 +91,17 @@ describe('someone who has left the edition, on a socket that was already open,',
   });
 });
 
+test('blocking an organizer hides no post from the organizer side', async () => {
+  const { edition, marta, general } = await aSharedChannel();
+  await say(edition.organizer, general, 'Welcome');
+  await marta.put(`/blocks/${edition.organizer.id}`).expect(204);
+  await say(marta, general, 'Buy pallets');
+
+  const { body } = await edition.organizer.get(`${general.path}/posts`);
+
+  expect(bodiesOf(body.items)).toEqual(['Buy pallets', 'Welcome']);
+});
+
 test('a removed post loses its text, and a late retry does not bring it back', async () => {
   const { edition, rita, marta, general } = await aSharedChannel();
   const [poster, post] = [await aListener(marta), aMessage(general, 'Buy pallets')];

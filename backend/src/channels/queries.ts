@@ -1,6 +1,7 @@
-import type { Channel, ChannelChanges, NewChannel } from '@wellmet/contract/channels';
+import type { Channel, ChannelChanges, NewChannel, Post } from '@wellmet/contract/channels';
 import { markRead, THREAD_SUMMARY_COLUMNS, VIEWER_HAS_JOINED } from '../chat/thread-queries.ts';
 import { allRows, onlyRow, type Db } from '../db/query.ts';
+import { PAGE_LIMIT } from '../http/paging.ts';
 import type { Member } from '../memberships/queries.ts';
 
 /** The channels of all the user's editions, General first and then by name; or only those named. */
@@ -102,4 +103,17 @@ export async function leaveChannel(db: Db, userId: string, channelId: string): P
     userId,
     channelId,
   ]);
+}
+
+/** For the organizer side, newest first. Blocking an organizer must not escape moderation. */
+export function listPosts(db: Db, channelId: string, before?: [seq: number]): Promise<Post[]> {
+  return allRows<Post>(
+    db,
+    `SELECT id, seq, body, sent_at AS "sentAt",
+       (SELECT json_build_object('name', name) FROM users WHERE id = sender_id) AS sender
+     FROM messages
+     WHERE thread_id = $1 AND NOT removed AND ($2::integer IS NULL OR seq < $2)
+     ORDER BY seq DESC LIMIT $3`,
+    [channelId, before?.[0], PAGE_LIMIT],
+  );
 }

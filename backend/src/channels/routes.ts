@@ -6,8 +6,6 @@ import {
   type NewChannel,
 } from '@wellmet/contract/channels';
 import { Router, type Request, type RequestHandler } from 'express';
-import { findMessage } from '../chat/message-queries.ts';
-import { removeMessage } from '../chat/removing.ts';
 import { violatesKey } from '../db/failures.ts';
 import { inTransaction, type Db } from '../db/query.ts';
 import { lockEdition } from '../editions/queries.ts';
@@ -15,6 +13,7 @@ import { orNotFound, Refusal } from '../http/errors.ts';
 import { idParam, requireMember, requireOrganizer } from '../http/guards.ts';
 import type { Member } from '../memberships/queries.ts';
 import type { Parts } from '../parts.ts';
+import { postRoutes } from './post-routes.ts';
 import {
   countChannels,
   findChannel,
@@ -86,15 +85,7 @@ export function channelRoutes(parts: Parts): Router {
     changeMembership(leaveChannel),
   );
 
-  router.delete('/editions/:editionId/messages/:messageId', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
-    const messageId = idParam(request, 'messageId');
-    const { threadId } = orNotFound(await findMessage(pool, messageId));
-    // A direct message is out of an organizer's reach until it is reported.
-    orNotFound(await findChannel(pool, organizer, threadId));
-    await removeMessage(parts, messageId);
-    response.status(204).end();
-  });
+  router.use(postRoutes(parts));
 
   return router;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Channel } from '@wellmet/contract/channels';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,14 +22,14 @@ import { ChannelAvatar } from './channel-avatar';
 
 interface Props {
   header: ReactElement;
+  onOpen: (channel: Channel) => void;
   /** The control at the end of each row. */
   renderAction: (channel: Channel) => ReactNode;
 }
 
-/** The open edition's channels. A row opens its thread. */
-export function ChannelList({ header, renderAction }: Props): ReactNode {
+/** The open edition's channels. */
+export function ChannelList({ header, onOpen, renderAction }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const source = useSavedCopy(savedThreads);
   const channels = useAppSelector(selectChannels);
   const histories = useAppSelector(selectHistories);
@@ -62,7 +61,7 @@ export function ChannelList({ header, renderAction }: Props): ReactNode {
                 title={channel.name}
                 detail={activityOf(channel)}
                 trailing={null}
-                onPress={() => navigation.navigate('Thread', { threadId: channel.id })}
+                onPress={() => onOpen(channel)}
               >
                 {waitingIds.includes(channel.id) && <WaitingTag />}
               </ListRow>

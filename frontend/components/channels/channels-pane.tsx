@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Channel } from '@wellmet/contract/channels';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,8 @@ import { RowCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { useOpenEdition } from '@/hooks/use-open-edition';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectOpenEditionId } from '@/store/choices';
 import { createChannel } from '@/store/writes/channels';
 import { ChannelAvatar } from './channel-avatar';
 import { ChannelList } from './channel-list';
@@ -17,7 +18,8 @@ import { EditChannelSheet, NewChannelSheet } from './channel-sheets';
 /** The organizer's view of the channels, inside Manage. */
 export function ChannelsPane(): ReactNode {
   const { t } = useTranslation();
-  const editionId = useAppSelector(selectOpenEditionId);
+  const navigation = useNavigation();
+  const editionId = useOpenEdition().id;
   const unsent = useAppSelector(createChannel.selectWaiting).filter(
     (channel) => channel.editionId === editionId,
   );
@@ -44,6 +46,7 @@ export function ChannelsPane(): ReactNode {
     <>
       <ChannelList
         header={header}
+        onOpen={({ id, name }) => navigation.navigate('ChannelPosts', { id, editionId, name })}
         renderAction={(channel) => (
           <IconButton
             icon="create-outline"

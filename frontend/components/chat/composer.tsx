@@ -4,11 +4,12 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { BareInput } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useAutosave } from '@/hooks/use-autosave';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { saveDraft, selectDraft } from '@/store/chat/drafts';
@@ -51,20 +52,21 @@ export function Composer({ thread: { id, type } }: { thread: Thread }): ReactNod
       <Row style={styles.row}>
         <BareInput
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           aria-label={t('chat.write')}
           placeholder={t('chat.write')}
           value={text}
           onChangeText={edit}
           style={styles.input}
         />
-        <IconButton
-          icon="send"
-          color="white"
-          label={t('chat.send')}
+        <Touchable
+          aria-label={t('chat.send')}
           disabled={!body.success}
           onPress={send}
           style={[styles.send, !body.success && styles.disabled]}
-        />
+        >
+          <Icon name="send" color="white" />
+        </Touchable>
       </Row>
     </>
   );
@@ -83,6 +85,6 @@ const styles = StyleSheet.create({
     borderWidth: sizes.hairline,
     borderColor: colors.fieldBorder,
   },
-  send: { backgroundColor: colors.teal },
+  send: { alignItems: 'center', borderRadius: radii.pill, backgroundColor: colors.teal },
   disabled: { opacity: opacities.disabled },
 });

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
   },
   unread: { backgroundColor: colors.mint },
-  wide: { flex: 1 },
+  wide: { flex: 1, minWidth: 0 },
 });

@@ -4,16 +4,16 @@ import type { Message } from '@wellmet/contract/chat';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockSheet } from '@/components/blocks/block-sheet';
+import { RemoveMessageSheet } from '@/components/channels/remove-message-sheet';
 import { ReportSheet } from '@/components/reports/report-sheet';
 import { RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { ConfirmSheet, Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet';
 import { useSender } from '@/hooks/use-sender';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppSelector } from '@/hooks/use-store';
 import { shortNameOf } from '@/locales/phrases';
 import { selectEdition } from '@/store/saved/editions';
 import { selectMyId } from '@/store/sign-in';
-import { removeMessage } from '@/store/writes/channels';
 import { Quote } from './quote';
 import { nameOf } from './wording';
 
@@ -25,7 +25,6 @@ interface Props {
 
 export function MessageMenu({ thread, message, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'menu' | 'report' | 'block' | 'remove'>('menu');
   const sender = useSender(message);
@@ -38,11 +37,6 @@ export function MessageMenu({ thread, message, onClose }: Props): ReactNode {
     if (thread.type === 'direct') navigation.goBack();
   }
 
-  function remove(editionId: string): void {
-    dispatch(removeMessage.queue({ editionId, messageId: message.id }));
-    onClose();
-  }
-
   if (sheet === 'report' && other) {
     return <ReportSheet person={other} messageId={message.id} onClose={onClose} />;
   }
@@ -50,14 +44,7 @@ export function MessageMenu({ thread, message, onClose }: Props): ReactNode {
     return <BlockSheet person={other} onBlocking={leaveIfDirect} onClose={onClose} />;
   }
   if (sheet === 'remove' && edition) {
-    return (
-      <ConfirmSheet
-        title={t('chat.remove.question')}
-        text={t('chat.remove.text')}
-        confirm={{ title: t('chat.remove.action'), onPress: () => remove(edition.id) }}
-        onClose={onClose}
-      />
-    );
+    return <RemoveMessageSheet editionId={edition.id} messageId={message.id} onClose={onClose} />;
   }
 
   const actions = (

@@ -2,8 +2,9 @@ import type { Thread } from '@wellmet/contract/channels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SavedReasons } from '@/components/people/saved-reasons';
-import { Column } from '@/components/ui/layout';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
+import { SectionLabel } from '@/components/ui/text';
 import { useAppSelector } from '@/hooks/use-store';
 import { shortNameOf } from '@/locales/phrases';
 import { selectContactOfThread } from '@/store/selectors/inbox';
@@ -15,13 +16,18 @@ export function NoMessages({ thread }: { thread: Thread }): ReactNode {
   const greeting = contact && t('chat.start.direct', { name: shortNameOf(contact.person) });
 
   return (
-    <Column centered>
+    <>
       <EmptyState
         icon="chatbubbles-outline"
         title={t('chat.noMessages')}
         text={thread.type === 'channel' ? t('chat.start.channel') : greeting}
       />
-      {contact && <SavedReasons person={contact.person} reasons={contact.reasons} />}
-    </Column>
+      {contact && contact.reasons.length > 0 && (
+        <Card>
+          <SectionLabel>{t('chat.start.reasons')}</SectionLabel>
+          <SavedReasons person={contact.person} reasons={contact.reasons} />
+        </Card>
+      )}
+    </>
   );
 }

@@ -6,13 +6,13 @@ import { StyleSheet } from 'react-native';
 import { SectionLabel } from '@/components/ui/text';
 import type { Calendar } from '@/hooks/use-calendar';
 import { useAppSelector } from '@/hooks/use-store';
+import { formatRelativeDay } from '@/locales/dates';
 import { joinFacts } from '@/locales/phrases';
+import { selectIsBeingRemoved } from '@/store/selectors/thread-lines';
 import { selectMyId } from '@/store/sign-in';
-import { removeMessage } from '@/store/writes/channels';
 import { spacing } from '@/styles/tokens';
 import { Bubble } from './bubble';
 import { SenderFrame } from './sender-frame';
-import { dayOf } from './wording';
 
 interface Props {
   message: Message;
@@ -25,9 +25,7 @@ interface Props {
 export function StoredMessage({ message, previous, calendar, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const isMine = useAppSelector(selectMyId) === message.senderId;
-  const isBeingRemoved = useAppSelector((state) =>
-    removeMessage.selectWaiting(state).some(({ messageId }) => messageId === message.id),
-  );
+  const isBeingRemoved = useAppSelector((state) => selectIsBeingRemoved(state, message.id));
   const { date, time } = wallClockAt(message.sentAt, calendar.zone);
   const startsDay = !previous || wallClockAt(previous.sentAt, calendar.zone).date !== date;
   const startsTurn = startsDay || !message.senderId || previous.senderId !== message.senderId;
@@ -54,7 +52,7 @@ export function StoredMessage({ message, previous, calendar, onPress }: Props): 
     <>
       {startsDay && (
         <SectionLabel centered style={styles.day}>
-          {dayOf(date, calendar)}
+          {formatRelativeDay(date, calendar.today)}
         </SectionLabel>
       )}
       {message.threadType === 'channel' && !isMine ? (

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { useReports } from '@/hooks/use-reports';
-import { colors } from '@/styles/tokens';
+import { colors, spacing } from '@/styles/tokens';
 
 /** Tells organizers that reports are waiting. Draws nothing when there are none. */
 export function OpenReports(): ReactNode {
@@ -28,5 +28,5 @@ export function OpenReports(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0, borderColor: colors.coral },
+  card: { marginBottom: spacing.md, paddingVertical: 0, borderColor: colors.coral },
 });

@@ -14,12 +14,11 @@ export const chat = {
   notSent: 'Not sent',
   unread: '{{count}} unread',
   deletedUser: 'Deleted user',
-  today: 'Today',
-  yesterday: 'Yesterday',
   openProfile: 'Open the profile of {{name}}',
   gone: 'This conversation is no longer available',
   start: {
     direct: 'Say hello to {{name}}, or suggest a time and place to meet.',
+    reasons: 'Something to start with',
     channel: 'Everyone at this event can read what is posted here.',
   },
   loadOlder: 'Load earlier messages',

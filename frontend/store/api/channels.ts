@@ -1,5 +1,5 @@
-import type { Channel, ChannelChanges, NewChannel } from '@wellmet/contract/channels';
-import { api } from './base';
+import type { Channel, ChannelChanges, NewChannel, Post } from '@wellmet/contract/channels';
+import { api, pagedEndpoint } from './base';
 
 /** As much of a channel as a queued write keeps. */
 export type ChannelName = Pick<Channel, 'id' | 'editionId' | 'name'>;
@@ -26,11 +26,15 @@ export const channelsApi = api.injectEndpoints({
         path: `/editions/${editionId}/channels/${id}/membership`,
       }),
     }),
+    posts: pagedEndpoint<Post, ChannelName>(build, 'inbox', ({ editionId, id }) => ({
+      path: `/editions/${editionId}/channels/${id}/posts`,
+    })),
     removeMessage: build.mutation<null, { editionId: string; messageId: string }>({
       query: ({ editionId, messageId }) => ({
         method: 'DELETE',
         path: `/editions/${editionId}/messages/${messageId}`,
       }),
+      invalidatesTags: ['inbox'],
     }),
   }),
 });

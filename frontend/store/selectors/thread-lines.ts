@@ -3,6 +3,7 @@ import type { Message, NewMessage } from '@wellmet/contract/chat';
 import { selectHistory } from '../chat/slice';
 import type { OutboxItem } from '../outbox/slice';
 import type { RootState } from '../types';
+import { removeMessage } from '../writes/channels';
 import { sendMessage } from '../writes/chat';
 
 export type ThreadLine =
@@ -29,3 +30,7 @@ export const selectThreadLines = createSelector(
     ];
   },
 );
+
+export function selectIsBeingRemoved(state: RootState, id: string): boolean {
+  return removeMessage.selectWaiting(state).some(({ messageId }) => messageId === id);
+}
