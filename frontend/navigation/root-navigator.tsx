@@ -63,6 +63,7 @@ const RootStack = createNativeStackNavigator({
       screens: {
         ...programmeScreens.organizing,
         ...doorScreens.organizing,
+        ...chatScreens.organizing,
         ...importScreens.organizing,
       },
     },

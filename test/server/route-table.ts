@@ -131,6 +131,7 @@ export const ROUTES: [route: string, audience: string, bodyOf?: (ids) => object]
   [`DELETE ${E}/channels/:channelId/membership`, 'members'],
   [`POST ${E}/channels`, 'organizers', named],
   [`PATCH ${E}/channels/:channelId`, 'organizers', named],
+  [`GET ${E}/channels/:channelId/posts`, 'organizers'],
   [`DELETE ${E}/messages/:messageId`, 'organizers'],
   ['POST /reports', 'members', ({ userId, editionId }) => ({ userId, editionId, note: 'Spam' })],
   [`GET ${E}/reports`, 'organizers'],

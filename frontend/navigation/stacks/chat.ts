@@ -5,5 +5,6 @@ import { ReportsScreen } from '@/screens/reports/reports-screen';
 
 export const chatScreens = {
   anywhere: { Thread: ThreadScreen },
-  inEdition: { Channels: ChannelsScreen, ChannelPosts: ChannelPostsScreen, Reports: ReportsScreen },
+  inEdition: { Channels: ChannelsScreen },
+  organizing: { ChannelPosts: ChannelPostsScreen, Reports: ReportsScreen },
 };
