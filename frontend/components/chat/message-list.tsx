@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { Thread } from '@wellmet/contract/channels';
 import type { Message } from '@wellmet/contract/chat';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { NotLoaded } from '@/components/shell/not-loaded';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Column } from '@/components/ui/layout';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFollowEnd } from '@/hooks/use-follow-end';
 import { useOpenThread } from '@/hooks/use-open-thread';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useTask } from '@/hooks/use-task';
@@ -19,9 +20,6 @@ import { MessageMenu } from './message-menu';
 import { NoMessages } from './no-messages';
 import { StoredMessage } from './stored-message';
 import { UnsentMessage } from './unsent-message';
-
-/** Starts at the newest message, and follows new ones unless the reader has scrolled away. */
-const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 function OlderToCome({ error, onRetry }: { error?: string; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -44,13 +42,10 @@ export function MessageList({ thread, zone }: { thread: Thread; zone: string }):
   const calendar = useCalendar(zone);
   const older = useTask(() => dispatch(fetchOlder(thread.id)));
   const [chosen, setChosen] = useState<Message>();
-  const list = useRef<FlashListRef<ThreadLine>>(null);
-
   const lastLine = lines.at(-1);
-  const justWrittenKey = lastLine?.kind === 'unsent' ? lastLine.key : undefined;
-  useEffect(() => {
-    if (justWrittenKey) list.current?.scrollToEnd();
-  }, [justWrittenKey]);
+  const following = useFollowEnd<ThreadLine>(
+    lastLine?.kind === 'unsent' ? lastLine.key : undefined,
+  );
 
   if (lines.length === 0) {
     return (
@@ -63,7 +58,7 @@ export function MessageList({ thread, zone }: { thread: Thread; zone: string }):
   return (
     <>
       <FlashList
-        ref={list}
+        {...following}
         data={lines}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
@@ -86,7 +81,6 @@ export function MessageList({ thread, zone }: { thread: Thread; zone: string }):
         }
         onStartReached={source.hasOlder ? older.run : undefined}
         onStartReachedThreshold={1}
-        maintainVisibleContentPosition={FOLLOW_THE_END}
         keyboardDismissMode="on-drag"
       />
       {chosen && (

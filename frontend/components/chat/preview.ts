@@ -6,6 +6,7 @@ import { selectDraft } from '@/store/chat/drafts';
 import { selectMyId } from '@/store/sign-in';
 import type { RootState } from '@/store/types';
 import { sendMessage } from '@/store/writes/chat';
+import { whyReadOnly } from './wording';
 
 const inOneLine = (text: string): string => text.replace(/\s+/g, ' ');
 
@@ -16,7 +17,7 @@ function labelled(name: string, text: string): string {
 /** The line under a thread's name: what is still to be sent, or else its last message. */
 export function selectPreview(state: RootState, thread: Thread, last: Message | null): string {
   const draft = selectDraft(state, thread.id).trim();
-  if (draft) return labelled(t('chat.draft'), draft);
+  if (draft && !whyReadOnly(thread)) return labelled(t('chat.draft'), draft);
 
   const outbox = sendMessage.selectItems(state);
   const unsent = outbox.filter(({ input }) => input.threadId === thread.id).at(-1);

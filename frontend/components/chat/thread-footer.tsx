@@ -4,12 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { JoinPrompt } from '@/components/channels/join-chip';
 import { Notice } from '@/components/ui/notice';
 import { Composer } from './composer';
-
-function whyReadOnly(thread: Thread): 'archived' | 'deleted' | 'ended' | undefined {
-  if (thread.type === 'channel') return thread.archived ? 'archived' : undefined;
-  if (!thread.person) return 'deleted';
-  return thread.connectedAt ? undefined : 'ended';
-}
+import { whyReadOnly } from './wording';
 
 /** The composer, or the reason that there is none. */
 export function ThreadFooter({ thread }: { thread: Thread }): ReactNode {

@@ -17,3 +17,9 @@ export function timeOrDayOf(instant: string, calendar: Calendar): string {
   const { date, time } = wallClockAt(instant, calendar.zone);
   return date === calendar.today ? time : formatRelativeDay(date, calendar.today);
 }
+
+export function whyReadOnly(thread: Thread): 'archived' | 'deleted' | 'ended' | undefined {
+  if (thread.type === 'channel') return thread.archived ? 'archived' : undefined;
+  if (!thread.person) return 'deleted';
+  return thread.connectedAt ? undefined : 'ended';
+}

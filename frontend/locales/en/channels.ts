@@ -1,7 +1,7 @@
 export const channels = {
   title: 'Channels',
   intro: 'Everyone at this event can read every channel. Join one to keep it in your Inbox.',
-  subtitle: 'Open to everyone at this event',
+  subtitle: 'Open to all attendees',
   archived: 'Archived',
   lastPost: 'Last post: {{when}}',
   join: 'Join',

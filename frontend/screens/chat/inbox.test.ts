@@ -86,13 +86,11 @@ test('"Message" on a contact works with no event open', async () => {
 
 test('a sync fetches the messages of changed threads only', async () => {
   const { edition, rita, marta, thread } = await aDirectThread();
-  await say(marta, thread, 'Unchanged');
+  await say(marta, thread, 'Unchanged', 'Last');
   const fetch = jest.fn(nodeFetch);
   const phone = aPhoneOf(rita, fetch);
   await phone.open();
-  await waitFor(() =>
-    expect(phone.storage.large.values.get('persist:messages')).toContain('Unchanged'),
-  );
+  await waitFor(() => expect(phone.savedText()).toContain('Unchanged'));
   await phone.goOffline();
   const general = await generalOf(edition);
   await say(marta, general, 'Missed', 'Latest');
