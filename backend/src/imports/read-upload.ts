@@ -8,6 +8,9 @@ import type { Upload } from './reading.ts';
 
 const MAX_HEAP_MEGABYTES = 256;
 
+// Each one is held in the server's memory until its turn.
+const MAX_WAITING_FILES = 10;
+
 /** Counted from the latest file. It limits that file's time, and frees an idle reader's memory. */
 const READER_LIFETIME_MS = 60_000;
 
@@ -21,7 +24,8 @@ interface Reader {
 function startReader(): Reader {
   // tsx's CommonJS loader starts in half the time of its ES module one.
   const entry = ['--require=tsx/cjs', '--eval', "require('./reader.ts')"];
-  const child = spawn(process.execPath, [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, ...entry], {
+  const memory = [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, '--optimize-for-size'];
+  const child = spawn(process.execPath, [...memory, ...entry], {
     cwd: import.meta.dirname,
     // It gets no secrets, and no daylight saving, in which date libraries would move some times.
     env: { TZ: 'UTC' },
@@ -32,6 +36,10 @@ function startReader(): Reader {
   child.unref();
   child.channel?.unref();
   return { child, lifetime: setTimeout(() => child.kill(), READER_LIFETIME_MS).unref() };
+}
+
+function hasEnded({ child }: Reader): boolean {
+  return child.killed || child.exitCode !== null || child.signalCode !== null;
 }
 
 async function answerFrom<Answer extends object>(
@@ -60,15 +68,22 @@ async function answerFrom<Answer extends object>(
 export function createUploadReader(log: Logger): ReadUpload {
   let reader: Reader | undefined;
   let lastTurn = Promise.resolve();
+  let waiting = 0;
 
   return <Kind extends ImportKind>(kind: Kind, upload: Upload) => {
+    if (waiting >= MAX_WAITING_FILES) {
+      throw new Refusal('rate-limited', 'Other imports are under way. Try again in a minute.');
+    }
+    waiting += 1;
     const reading = lastTurn.then(() => {
-      if (!reader?.child.connected || reader.child.killed) reader = startReader();
+      if (!reader || hasEnded(reader)) reader = startReader();
       reader.lifetime.refresh();
       reader.child.send({ kind, upload });
       return answerFrom<ReadingOf<Kind>>(reader.child, log);
     });
-    lastTurn = Promise.allSettled([reading]).then(() => undefined);
+    lastTurn = Promise.allSettled([reading]).then(() => {
+      waiting -= 1;
+    });
     return reading;
   };
 }

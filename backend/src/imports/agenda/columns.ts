@@ -74,7 +74,6 @@ export const AGENDA_HEADINGS: Record<ImportField<'agenda'>, string[]> = {
 export function guessAgendaColumns(header: string[]): Columns {
   const columns = guessColumns(header, AGENDA_HEADINGS);
   // With no column for times, the date columns are taken to hold them too.
-  if (columns.start !== undefined || columns.date === undefined) return columns;
-  const end = columns.end ?? columns.endDate ?? null;
-  return { ...columns, start: columns.date, date: null, end, endDate: null };
+  if (columns.start !== undefined) return columns;
+  return { ...columns, start: columns.date ?? null, end: columns.end ?? columns.endDate ?? null };
 }

@@ -103,6 +103,12 @@ test.each([
   expect(skipped).toEqual([{ row: 2, title: 'Talk', reason: expect.stringContaining(reason) }]);
 });
 
+test('an offset that reads as a range is skipped, not taken for an end', async () => {
+  const file = lines('Title,Start,End', 'Talk,2027-03-09 18:00-05:00,2027-03-09 19:00-05:00');
+
+  expect((await agendaFrom(file)).skipped[0].reason).toMatch(/two times, or one with an offset/);
+});
+
 test('a small bare duration, which may mean hours, is skipped', async () => {
   const { skipped } = await agendaFrom(lines('Title,Start,Duration', 'Talk,9 March 13:00,2'));
 

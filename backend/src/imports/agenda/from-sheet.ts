@@ -22,6 +22,12 @@ function requireTimes(cell: string): [WrittenTime, WrittenTime?] {
   return [first, second];
 }
 
+function requireEnd(cell: string): WrittenTime {
+  const [end, another] = requireTimes(cell);
+  if (!another) return end;
+  throw new Skip(`${quoted(cell)} could be two times, or one with an offset. Give it seconds too.`);
+}
+
 /** A date column can carry a time as well, as a workbook's always does. */
 function withoutTime(cell = ''): string {
   return timesIn(cell)[0]?.date || cell;
@@ -62,7 +68,8 @@ function spanOf(
   const date = dateOf(from.date || withoutTime(cells.date), dates, edition);
   const start = instantOf(date, from, edition.timezone);
 
-  const to = endOfRange ?? (cells.end ? requireTimes(cells.end)[0] : undefined);
+  const isSameRange = endOfRange && cells.end === cells.start;
+  const to = cells.end && !isSameRange ? requireEnd(cells.end) : endOfRange;
   if (!to && cells.duration) return { start, end: minutesAfter(start, minutesIn(cells.duration)) };
   if (!to) throw new Skip(NO_END);
 

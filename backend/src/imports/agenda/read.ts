@@ -31,7 +31,7 @@ function warnOfStarts(
   const doubtful = rows.filter(({ start }) => starts.has(start));
   const [first] = doubtful;
   return first
-    ? [`From row ${first.row}, the file has ${countOf(doubtful.length, 'session')} ${doubt}`]
+    ? [`The file has ${countOf(doubtful.length, 'session')} ${doubt} See row ${first.row}.`]
     : [];
 }
 

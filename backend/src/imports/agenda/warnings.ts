@@ -28,7 +28,9 @@ export function warnOfOverlaps(sessions: StoredSession[]): string[] {
     count > MOST_OVERLAPS_COUNTED
       ? `over ${countOf(MOST_OVERLAPS_COUNTED, 'overlap')}`
       : countOf(count, 'overlap');
-  return [`The agenda has ${amount} between sessions in the same room. All of them are kept.`];
+  return [
+    `The agenda has ${amount} between sessions in the same room. No session is left out for that.`,
+  ];
 }
 
 export function warnOfLeftOut(sessions: StoredSession[]): string[] {

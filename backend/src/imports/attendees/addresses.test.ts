@@ -21,6 +21,19 @@ test('addresses copied from a mail program keep their names', async () => {
   ]);
 });
 
+test('the numbers of a list are not part of its addresses', async () => {
+  const { people } = await attendeesFrom(lines('1. ana@example.com', '2. bo@example.com'));
+
+  expect(people).toMatchObject([{ email: 'ana@example.com' }, { email: 'bo@example.com' }]);
+});
+
+test('a word before an address is never joined to it', async () => {
+  expect(await attendeesFrom('Dr. bo@example.com')).toMatchObject({
+    added: 0,
+    skipped: [{ row: 1 }],
+  });
+});
+
 test('a mistyped first address is reported, and not taken for a header', async () => {
   const { skipped } = await attendeesFrom(lines('ana.example.com', 'bo@example.com'));
 
