@@ -21,7 +21,7 @@ export function LayoutCard({ kind, layout, onCorrect }: Props): ReactNode {
   const [choosing, setChoosing] = useState<'sheet' | 'columns'>();
   const close = (): void => setChoosing(undefined);
 
-  const used = Object.values(layout.columns).filter((column) => column !== null);
+  const used = [...new Set(Object.values(layout.columns))].filter((column) => column !== null);
   const missing = missingFields(kind, layout.columns).map((field) => t(`imports.fields.${field}`));
 
   function chooseSheet(sheet: string): void {

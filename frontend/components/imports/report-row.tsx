@@ -34,7 +34,9 @@ export function ReportRow({ item }: { item: ImportedRow | SkippedRow }): ReactNo
   if ('reason' in item) {
     return (
       <ListRow title={item.title || t('imports.untitled')} trailing={number}>
-        <Tag tone="blush" title={item.reason} />
+        <Text preset="caption" color="brick">
+          {item.reason}
+        </Text>
       </ListRow>
     );
   }

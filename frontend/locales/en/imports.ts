@@ -4,7 +4,7 @@ export const imports = {
     welcome: 'Bring the list you already have',
     formats: 'CSV or Excel',
     limits:
-      'From your ticket shop or your own sheet. Up to {{rows, number}} people and {{megabytes}} MB.',
+      'From your ticket shop or your own sheet. Up to {{rows, number}} people and {{megabytes}}\u00A0MB.',
     needs: 'Only the e-mail is needed',
     needsDetail: 'Names and companies come along. Cancelled and repeated rows are left out.',
     againDetail: 'Nobody is added or e-mailed twice.',
@@ -22,8 +22,8 @@ export const imports = {
       updated_other: 'attendees updated',
     },
     unchanged: '{{count, number}} already on the list',
-    willMail_one: 'Importing e-mails an invitation to 1 person.',
-    willMail_other: 'Importing e-mails an invitation to {{count, number}} people.',
+    willMail_one: '1 person will get an invitation by e-mail.',
+    willMail_other: '{{count, number}} people will get an invitation by e-mail.',
     importing_one: 'Importing 1 attendee',
     importing_other: 'Importing {{count, number}} attendees',
     afterwards: 'The invitations are queued. You can already check these people in by name.',
@@ -33,7 +33,7 @@ export const imports = {
     welcome: 'Bring the agenda you already have',
     formats: 'CSV, Excel or iCalendar',
     limits:
-      'Or schedule.json from pretalx or frab. Up to {{rows, number}} sessions and {{megabytes}} MB.',
+      'Or schedule.json from pretalx or frab. Up to {{rows, number}} sessions and {{megabytes}}\u00A0MB.',
     needs: 'A title, a start and an end',
     needsDetail: 'Rooms and tracks are created for you. Plain times are in the event’s time zone.',
     againDetail:
@@ -122,7 +122,7 @@ export const imports = {
   },
   nothingNew: 'There is nothing to add or update.',
   confirm: 'Import now',
-  allOrNothing: 'Everything is saved together, or not at all. A large file takes a little while.',
+  allOrNothing: 'Everything is saved together, or not at all.',
   finished: 'Import finished',
   export: {
     title: 'Export',
