@@ -1,5 +1,5 @@
 import { anAttendee, anEdition } from '@wellmet/test/builders/editions';
-import { aMap, aRoom, aSession, aTrack } from '@wellmet/test/builders/programme';
+import { agendaOf, aMap, aRoom, aSession, aTrack } from '@wellmet/test/builders/programme';
 import { aListener } from '@wellmet/test/server/sockets';
 import { describe, expect, test } from 'vitest';
 
@@ -21,6 +21,26 @@ test('a large agenda is sent compressed', async () => {
   const { headers } = await edition.organizer.get(`${edition.path}/agenda`);
 
   expect(headers['content-encoding']).toBe('gzip');
+});
+
+test('a script that cannot decompress gets plain JSON', async () => {
+  const { organizer, path } = await anEdition();
+
+  const { headers } = await organizer
+    .get(`${path}/agenda`)
+    .set('Accept-Encoding', 'identity')
+    .expect(200);
+
+  expect(headers).not.toHaveProperty('content-encoding');
+});
+
+test('an edit shows in the very next read', async () => {
+  const edition = await anEdition();
+  await agendaOf(edition);
+
+  const room = await aRoom(edition);
+
+  expect((await agendaOf(edition)).rooms).toEqual([room]);
 });
 
 test('members hear that the agenda has changed', async () => {

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { orNotFound } from '../http/errors.ts';
 import { idParam, requireMember } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
+import { gzippedAgendas } from './gzipped-agendas.ts';
 import { readAgenda, readAgendaVersion } from './queries.ts';
 import { roomRoutes } from './room-routes.ts';
 import { deleteSavedSession, insertSavedSession, listSavedSessionIds } from './schedule-queries.ts';
@@ -11,15 +12,23 @@ import { trackRoutes } from './track-routes.ts';
 
 export function agendaRoutes(parts: Parts): Router {
   const { pool, live } = parts;
+  const readGzipped = gzippedAgendas(pool);
   const router = Router();
   router.use(sessionRoutes(parts), roomRoutes(parts), trackRoutes(parts));
 
   router.get('/editions/:editionId/agenda', async (request, response) => {
     const { editionId } = await requireMember(pool, request);
     // The version is read first, so an edit in between can only cause one download too many.
-    response.set('ETag', `W/"${await readAgendaVersion(pool, editionId)}"`);
-    if (request.fresh) response.status(304).end();
-    else response.json(await readAgenda(pool, editionId));
+    const version = await readAgendaVersion(pool, editionId);
+    response.set('ETag', `W/"${version}"`);
+    if (request.fresh) {
+      response.status(304).end();
+    } else if (request.acceptsEncodings('gzip')) {
+      const body = await readGzipped(editionId, version);
+      response.type('json').set('Content-Encoding', 'gzip').send(body);
+    } else {
+      response.json(await readAgenda(pool, editionId));
+    }
   });
 
   router.get('/editions/:editionId/schedule', async (request, response) => {
