@@ -16,8 +16,7 @@ import { FooterBar } from '@/components/ui/footer-bar';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useItemWrites } from '@/hooks/use-item-writes';
+import { useItemEditor } from '@/hooks/use-item-editor';
 import { useNameDraft } from '@/hooks/use-name-draft';
 import { useAppSelector } from '@/hooks/use-store';
 import { savedAgenda } from '@/store/saved/agenda';
@@ -33,12 +32,11 @@ export function RoomEditorScreen({ route }: StaticScreenProps<{ room?: Room }>):
   const navigation = useNavigation();
   const map = useAppSelector(savedAgenda.select)?.map;
   const rooms = useAppSelector(selectEditedRooms);
-  const writes = useItemWrites(roomWrites);
   const before = route.params.room;
   const [opened] = useState(() => before ?? blankRoom());
   const [movedPin, setMovedPin] = useState<Pick<Room, 'mapX' | 'mapY'>>();
   const draft = useNameDraft(opened, rooms, MAX_ROOM_NAME_LENGTH);
-  const guard = useDiscardGuard(draft.isEdited || movedPin !== undefined);
+  const editor = useItemEditor(roomWrites, before, draft.isEdited || movedPin !== undefined);
   const room = { ...opened, ...movedPin, name: draft.field.value };
   const sessionCount = countSessions(useAppSelector(selectEditedSessions), 'roomId', room.id);
 
@@ -47,19 +45,9 @@ export function RoomEditorScreen({ route }: StaticScreenProps<{ room?: Room }>):
     setMovedPin(pin);
   }
 
-  function leave(): void {
-    guard.release();
-    navigation.goBack();
-  }
-
   function save(name: string): void {
-    writes.save({ ...room, name }, before);
-    leave();
-  }
-
-  function remove(): void {
-    writes.remove(opened);
-    leave();
+    editor.save({ ...room, name });
+    navigation.goBack();
   }
 
   const bin = before && (
@@ -68,7 +56,7 @@ export function RoomEditorScreen({ route }: StaticScreenProps<{ room?: Room }>):
       name={before.name}
       text={t('manage.rooms.deleteText', { count: sessionCount })}
       disabled={sessionCount > 0}
-      onDelete={remove}
+      onDelete={() => editor.remove(before)}
     />
   );
 
@@ -107,7 +95,7 @@ export function RoomEditorScreen({ route }: StaticScreenProps<{ room?: Room }>):
       <FooterBar>
         <Button title={t('common.save')} onPress={() => draft.submit(save)} />
       </FooterBar>
-      <DiscardQuestion guard={guard} />
+      <DiscardQuestion guard={editor.guard} />
     </Screen>
   );
 }

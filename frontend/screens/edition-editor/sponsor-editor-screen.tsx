@@ -20,8 +20,7 @@ import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PillSwitch } from '@/components/ui/pill-switch';
 import { Text } from '@/components/ui/text';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useItemWrites } from '@/hooks/use-item-writes';
+import { useItemEditor } from '@/hooks/use-item-editor';
 import { useAppDispatch } from '@/hooks/use-store';
 import { showToast } from '@/store/toast';
 import { sponsorWrites } from '@/store/writes/sponsors';
@@ -33,7 +32,6 @@ export function SponsorEditorScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const writes = useItemWrites(sponsorWrites);
   const before = route.params.sponsor;
   const [opened] = useState(() => before ?? blankSponsor());
   const { control, handleSubmit } = useForm({
@@ -41,12 +39,11 @@ export function SponsorEditorScreen({
     defaultValues: opened,
   });
   const tier = useController({ control, name: 'tier' }).field;
-  const guard = useDiscardGuard(useFormState({ control }).isDirty);
+  const editor = useItemEditor(sponsorWrites, before, useFormState({ control }).isDirty);
 
   function save(fields: SponsorFields): void {
     const sponsor = { ...opened, ...fields };
-    writes.save(sponsor, before);
-    guard.release();
+    editor.save(sponsor);
     if (before) {
       navigation.goBack();
     } else {
@@ -55,18 +52,12 @@ export function SponsorEditorScreen({
     }
   }
 
-  function remove(): void {
-    writes.remove(opened);
-    guard.release();
-    navigation.goBack();
-  }
-
   const bin = before && (
     <DeleteButton
       title={t('manage.sponsors.delete')}
       name={before.name}
       text={t('manage.sponsors.deleteText')}
-      onDelete={remove}
+      onDelete={() => editor.remove(before)}
     />
   );
 
@@ -74,7 +65,7 @@ export function SponsorEditorScreen({
     <ScrollScreen
       title={t(before ? 'manage.sponsors.edit' : 'manage.sponsors.add')}
       actions={bin}
-      guard={guard}
+      guard={editor.guard}
       footer={<Button title={t('common.save')} onPress={handleSubmit(save)} />}
     >
       {before && <LogoPicker sponsor={before} />}

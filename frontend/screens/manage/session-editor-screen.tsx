@@ -17,8 +17,7 @@ import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { ErrorText } from '@/components/ui/error-text';
 import { SwitchRow } from '@/components/ui/list-row';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useItemWrites } from '@/hooks/use-item-writes';
+import { useItemEditor } from '@/hooks/use-item-editor';
 import { useOpenEdition } from '@/hooks/use-open-edition';
 import { useAppDispatch } from '@/hooks/use-store';
 import { showToast } from '@/store/toast';
@@ -32,7 +31,6 @@ export function SessionEditorScreen({ route }: Props): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { timezone, startDate } = useOpenEdition();
-  const writes = useItemWrites(sessionWrites);
   const { session: before, day = startDate } = route.params;
   const [opened] = useState(() => before ?? { id: randomUUID(), ...blankSession(day, timezone) });
   const { control, handleSubmit } = useForm({
@@ -41,12 +39,11 @@ export function SessionEditorScreen({ route }: Props): ReactNode {
   });
   const { isDirty, errors } = useFormState({ control });
   const restricted = useController({ control, name: 'restricted' }).field;
-  const guard = useDiscardGuard(isDirty);
+  const editor = useItemEditor(sessionWrites, before, isDirty);
 
   function save(fields: SessionFields): void {
     const session = { ...opened, ...fields };
-    writes.save(session, before);
-    guard.release();
+    editor.save(session);
     if (session.restricted && !opened.restricted) {
       navigation.dispatch(StackActions.replace('SessionEditor', { session }));
       dispatch(showToast({ message: t('manage.sessions.chooseWhoEnters') }));
@@ -55,18 +52,12 @@ export function SessionEditorScreen({ route }: Props): ReactNode {
     }
   }
 
-  function remove(): void {
-    writes.remove(opened);
-    guard.release();
-    navigation.goBack();
-  }
-
   const bin = before && (
     <DeleteButton
       title={t('manage.sessions.delete')}
       name={before.title}
       text={t('manage.sessions.deleteText')}
-      onDelete={remove}
+      onDelete={() => editor.remove(before)}
     />
   );
   const footer = (
@@ -80,7 +71,7 @@ export function SessionEditorScreen({ route }: Props): ReactNode {
     <ScrollScreen
       title={t(before ? 'manage.sessions.edit' : 'manage.sessions.add')}
       actions={bin}
-      guard={guard}
+      guard={editor.guard}
       footer={footer}
     >
       {opened.restricted && <AccessListLink sessionId={opened.id} />}
