@@ -119,7 +119,7 @@ test('attendees', async ({ phone }) => {
   await phone.shoot('attendees-empty');
   await phone.tap('Clear search', /press@/);
   await phone.shoot('attendees-invited-person');
-  await phone.tap('Close', 'Add by e-mail');
+  await phone.tap('Close', 'All', 'Add by e-mail');
   await phone.type('E-mail', 'ivo@');
   await phone.tap('Send invitation');
   await phone.shoot('attendees-add');
@@ -127,6 +127,24 @@ test('attendees', async ({ phone }) => {
   await phone.type('E-mail', 'ivo@example.com');
   await phone.tap('Send invitation');
   await phone.shoot('attendees-offline');
+});
+
+test('an access list', async ({ phone }) => {
+  await organize(phone);
+  await phone.tap('Manage', /^Search/);
+  await phone.type('Title, speaker or room', 'round table');
+  await phone.tap(/Buyers’ round table/, /^Allowed attendees/);
+  await phone.shoot('access-list');
+  await phone.tap('On the list');
+  await phone.shoot('access-list-listed');
+  await phone.type('Search name, company or e-mail', 'maximiliana');
+  await phone.expectText('Nothing matches');
+  await phone.shoot('access-list-empty');
+  await phone.tap('Show everyone');
+  await phone.expectText('Transcontinental');
+  await phone.goOffline();
+  await phone.tap(/Maximiliana/);
+  await phone.shoot('access-list-offline');
 });
 
 test('metrics', async ({ phone }) => {

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Tag } from '@/components/ui/tag';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectIdsWithWaitingChanges } from '@/store/selectors/attendees';
-import { nameOf } from './attendee-names';
+import { detailOf, nameOf } from './attendee-names';
 
 export function AttendeeTags({ attendee }: { attendee: Attendee }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function AttendeeRow({
     <ListRow
       leading={<Avatar name={attendee.name} />}
       title={nameOf(attendee)}
-      detail={attendee.company}
+      detail={detailOf(attendee)}
       onPress={onPress}
     >
       <AttendeeTags attendee={attendee} />

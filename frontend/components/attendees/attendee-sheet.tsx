@@ -42,8 +42,8 @@ export function AttendeeSheet({ attendee, onClose }: Props): ReactNode {
   if (asking) {
     return (
       <ConfirmSheet
-        title={t(`${strings[asking]}.question`, { name })}
-        text={t(`${strings[asking]}.text`)}
+        title={t(`${strings[asking]}.question`)}
+        text={t(`${strings[asking]}.text`, { name })}
         confirm={{
           title: t(`${strings[asking]}.action`),
           variant: asking === 'role' ? 'primary' : 'danger',

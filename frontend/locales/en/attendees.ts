@@ -35,25 +35,25 @@ export const attendees = {
   make: {
     organizer: {
       action: 'Make organizer',
-      question: 'Make {{name}} an organizer?',
-      text: 'Organizers are equals. They will see everyone’s name, company, e-mail address and check-ins, and can change or remove anything, you included.',
+      question: 'Appoint another organizer?',
+      text: 'Organizers are equals. {{name}} will see everyone’s name, company, e-mail address and check-ins, and can change or remove anything, you included.',
     },
     attendee: {
       action: 'Remove organizer role',
-      question: 'Make {{name}} an attendee?',
-      text: 'They stay in the event. The organizer side closes for them, and the attendee list is erased from their phone.',
+      question: 'Remove the organizer role?',
+      text: '{{name}} stays in the event. The organizer side closes for them, and the attendee list is erased from their phone.',
     },
   },
   remove: {
     member: {
       action: 'Remove from event',
-      question: 'Remove {{name}} from the event?',
-      text: 'Their badge stops working and their check-ins are deleted. They cannot rejoin until an organizer adds them by e-mail. They keep their contacts.',
+      question: 'Remove from the event?',
+      text: '{{name}} loses their badge and check-ins, and cannot rejoin until an organizer adds them by e-mail. They keep their contacts.',
     },
     invitation: {
       action: 'Withdraw invitation',
-      question: 'Withdraw the invitation to {{name}}?',
-      text: 'They leave this list and every access list, and their check-ins are deleted.',
+      question: 'Withdraw this invitation?',
+      text: '{{name}} leaves this list and every access list, and their check-ins are deleted.',
     },
   },
   access: {

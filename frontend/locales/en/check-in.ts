@@ -4,7 +4,7 @@ export const checkIn = {
   choosePlace: 'Where are you scanning?',
   scanningAt: 'Scanning at: {{place}}',
   restricted: 'Restricted',
-  ready: { title: 'Ready for the next person', text: 'Each result appears here.' },
+  ready: { title: 'Ready to check in', text: 'Each result appears here.' },
   checking: { title: 'Checking…', text: 'This takes two seconds at most.' },
   verdict: {
     'checked-in': 'Checked in',

@@ -33,7 +33,6 @@ export function AttendeesScreen(): ReactNode {
         onPress={() => navigation.navigate('Import', { kind: 'attendees' })}
       />
       <Chip
-        icon="add"
         title={t('common.add')}
         aria-label={t('attendees.add.title')}
         onPress={() => setIsAdding(true)}

@@ -71,12 +71,9 @@ function decide(door: Door, scan: Scan, badgeHash: string): AppThunk<Promise<Dec
     const result = selectShouldAskServer(getState()) && (await dispatch(askServer(doorScan)));
     if (!result) return dispatch(decideFromRoster(door, doorScan));
 
-    const at = result.checkedInAt ?? scan.at;
-    const answered = {
-      ...doorScan,
-      scan: { id: scan.id, sessionId: scan.sessionId, at },
-      name: result.attendee?.name ?? '',
-    };
+    // Logged with the server's time and without the token, in case the next scan is offline.
+    const logged = { id: scan.id, sessionId: scan.sessionId, at: result.checkedInAt ?? scan.at };
+    const answered = { ...doorScan, scan: logged, name: result.attendee?.name ?? '' };
     if (isAccepted(result.verdict)) dispatch(scanAccepted(answered));
     return { ...answered, result, basis: 'server' };
   };
