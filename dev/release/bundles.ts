@@ -43,7 +43,7 @@ function checkBundle(platform: string, path: string): void {
 }
 
 /** Exports the production entry for both phones, and checks what came out. */
-export function checkBundles(scratch: string): void {
+export function checkBundles(app: string, scratch: string): void {
   const output = join(scratch, 'export');
   const read = (name: string): string => readFileSync(join(output, name), 'utf8');
   const command = ['export', '--source-maps', '--dump-assetmap', '--output-dir', output];
@@ -54,6 +54,11 @@ export function checkBundles(scratch: string): void {
     const { status, stderr } = tryExpo(command, { env: { ...env, EXPO_PUBLIC_SERVER_URL: '' } });
     assert.notEqual(status, 0);
     assert.match(stderr, /Set EXPO_PUBLIC_SERVER_URL to/);
+  });
+
+  check('ios: a release splits off its source map, as the bundles measured here do', () => {
+    const project = readFileSync(join(app, 'ios/Wellmet.xcodeproj/project.pbxproj'), 'utf8');
+    assert.ok(project.includes('SOURCEMAP_FILE = '), 'SOURCEMAP_FILE is not set.');
   });
 
   console.log('Bundling for both phones, which takes a few minutes.');

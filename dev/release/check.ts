@@ -24,7 +24,7 @@ try {
   const app = prebuildIn(scratch);
   checkPermissions(app);
   checkPushSetup(app);
-  checkBundles(scratch);
+  checkBundles(app, scratch);
 } finally {
   rmSync(scratch, { recursive: true });
 }
