@@ -7,6 +7,7 @@ import type { Failure, ReadingOf } from './reader.ts';
 import type { Upload } from './reading.ts';
 
 const MAX_HEAP_MEGABYTES = 256;
+const MANY_ROWS = 10_000;
 
 // Each one is held in the server's memory until its turn.
 const MAX_WAITING_FILES = 10;
@@ -75,11 +76,14 @@ export function createUploadReader(log: Logger): ReadUpload {
       throw new Refusal('rate-limited', 'Other imports are under way. Try again in a minute.');
     }
     waiting += 1;
-    const reading = lastTurn.then(() => {
+    const reading = lastTurn.then(async () => {
       if (!reader || hasEnded(reader)) reader = startReader();
       reader.lifetime.refresh();
       reader.child.send({ kind, upload });
-      return answerFrom<ReadingOf<Kind>>(reader.child, log);
+      const answer = await answerFrom<ReadingOf<Kind>>(reader.child, log);
+      // Only by ending does the reader give back the memory that the server needs next.
+      if (answer.rows.length > MANY_ROWS) reader.child.kill();
+      return answer;
     });
     lastTurn = Promise.allSettled([reading]).then(() => {
       waiting -= 1;
