@@ -18,7 +18,7 @@ CREATE TABLE users (
   bio text NOT NULL DEFAULT '' CHECK (char_length(bio) <= 300),
   -- Name, title and company after foldForSearch. Never the e-mail address.
   search_text text NOT NULL DEFAULT '',
-  -- Name and company alone, which is all that an organizer may search.
+  -- Name and company, for the search of an organizer, who may not see the title.
   badge_search_text text NOT NULL DEFAULT '',
   visibility visibility NOT NULL DEFAULT 'nobody',
   connect_code text NOT NULL UNIQUE DEFAULT random_token(),

@@ -27,4 +27,6 @@ export interface Change {
   what: Changeable;
   /** Absent where the change is not confined to one edition. */
   editionId?: string;
+  /** When many phones are told at once, each refetches at a random moment within this time. */
+  withinMs?: number;
 }

@@ -23,7 +23,7 @@ export interface Post extends Pick<Message, 'id' | 'seq' | 'body' | 'sentAt'> {
   sender: { name: string } | null;
 }
 
-export const channelDetails = z.object({ name: requiredText(MAX_CHANNEL_NAME_LENGTH) });
+const channelDetails = z.object({ name: requiredText(MAX_CHANNEL_NAME_LENGTH) });
 
 export const newChannel = channelDetails.extend({ id: id.optional() });
 export type NewChannel = z.infer<typeof newChannel>;

@@ -1,5 +1,3 @@
-import type { Reason } from './reasons.ts';
-
 /** Someone else, as far as the viewer may see them. */
 export interface Person {
   id: string;
@@ -14,10 +12,4 @@ export interface Person {
 
 export interface PersonItem {
   person: Person;
-}
-
-export interface PersonInEdition extends PersonItem {
-  reasons: Reason[];
-  /** The viewer hid them from their own suggestions. */
-  hidden: boolean;
 }

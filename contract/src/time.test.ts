@@ -14,6 +14,7 @@ describe.each(['America/New_York', 'Europe/Berlin', 'Pacific/Auckland'])(
       ['2027-03-28T01:00:00.000Z', 'Europe/Berlin', '2027-03-28', '03:00'],
       ['2027-04-17T18:00:00.000Z', 'America/Los_Angeles', '2027-04-17', '11:00'],
       ['2027-01-01T18:15:00.000Z', 'Asia/Kathmandu', '2027-01-02', '00:00'],
+      ['2027-07-01T12:00:00.000Z', 'Europe/Kyiv', '2027-07-01', '15:00'],
       ['2027-01-01T12:00:00.000Z', 'America/St_Johns', '2027-01-01', '08:30'],
     ];
 

@@ -20,17 +20,27 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** An older Android phone knows these zones only by their earlier names. */
+const EARLIER_ZONE_NAMES: Record<string, string> = {
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+  'America/Nuuk': 'America/Godthab',
+  'America/Ciudad_Juarez': 'America/Denver',
+};
+
 export function wallClockAt(instant: string | number, zone: string): WallClock {
   // formatInTimeZone is an hour off when its result falls in the phone's own daylight-saving
   // gap. The offset that it reports is right, so only that is taken from it.
   const moment = new Date(instant);
-  const offsetMs = getTimezoneOffset(formatInTimeZone(moment, zone, 'xxx'));
+  const offsetMs = getTimezoneOffset(
+    formatInTimeZone(moment, EARLIER_ZONE_NAMES[zone] ?? zone, 'xxx'),
+  );
   const shifted = new Date(moment.getTime() + offsetMs).toISOString();
   return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
 }
 
 export function instantAt({ date, time }: WallClock, zone: string): string {
-  return fromZonedTime(`${date}T${time}`, zone).toISOString();
+  return fromZonedTime(`${date}T${time}`, EARLIER_ZONE_NAMES[zone] ?? zone).toISOString();
 }
 
 /** Counts in UTC, so that the phone's zone cannot move a calendar date. */

@@ -36,7 +36,7 @@ export async function seedNetworking(db: Db, demo: Demo): Promise<void> {
     rita,
     'Do your trucks go as far as Vigo? I would love ten minutes.',
   );
-  for (const person of crowd.slice(40, 41)) await ask(current, person, rita);
+  await ask(current, cast.soren, rita);
   for (const person of crowd.slice(70))
     await meet(current, person, random.oneOf(crowd.slice(0, 70)));
 

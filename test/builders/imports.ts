@@ -7,7 +7,7 @@ type Content = string | Uint8Array;
 
 export const lines = (...rows: string[]) => rows.join('\n');
 
-export function upload(
+function upload(
   { organizer, path }: TestEdition,
   kind: ImportKind,
   content: Content,

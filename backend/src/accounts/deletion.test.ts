@@ -1,6 +1,7 @@
 import { aCodeFor, aUser, signIn } from '@wellmet/test/builders/accounts';
 import { aPushToken } from '@wellmet/test/builders/announcements';
 import { aDirectThread, generalOf, messagesIn, say } from '@wellmet/test/builders/chat';
+import { invite } from '@wellmet/test/builders/door';
 import { anAttendee, anEdition } from '@wellmet/test/builders/editions';
 import { aConnectedPair, connect, contactsOf } from '@wellmet/test/builders/networking';
 import { AN_IMAGE } from '@wellmet/test/builders/programme';
@@ -139,4 +140,14 @@ describe('an edition whose only organizer is deleted', () => {
 
     expect(body.error.code).toBe('edition-closed');
   });
+});
+
+test('someone who was invited as an organizer can take over from a deleted one', async () => {
+  const edition = await anEdition();
+  const successor = await aUser();
+  const { id } = await invite(edition, { email: successor.email });
+  await edition.organizer.patch(`${edition.path}/attendees/${id}`).send({ role: 'organizer' });
+  await edition.organizer.delete('/me').expect(204);
+
+  expect((await successor.post(`/invitations/${edition.id}/accept`)).body.role).toBe('organizer');
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ROOMS, newRoom, roomFields } from '@wellmet/contract/agenda';
 import { Router } from 'express';
-import { editorOf, patched, refuseIfFull, refuseOnKey } from '../edition-editor/editing.ts';
-import { orNotFound } from '../http/errors.ts';
+import { editorOf, patched } from '../edition-editor/editing.ts';
+import { orNotFound, refuseIfFull, refuseOnKey } from '../http/errors.ts';
 import { idParam, requireOrganizer } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
 import { deleteRoom, insertRoom, listRooms, updateRoom } from './room-queries.ts';
@@ -11,12 +11,11 @@ const refuseTakenName = refuseOnKey('rooms_by_name', 'name-taken', 'Another room
 const refuseRoomInUse = refuseOnKey('sessions_room', 'room-in-use');
 
 export function roomRoutes(parts: Parts): Router {
-  const { pool } = parts;
   const edit = editorOf(parts, 'agenda');
   const router = Router();
 
   router.post('/editions/:editionId/rooms', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const input = { id: randomUUID(), ...newRoom.parse(request.body) };
     const room = await edit(editionId, async (db) => {
       const rooms = await listRooms(db, editionId);
@@ -30,7 +29,7 @@ export function roomRoutes(parts: Parts): Router {
   });
 
   router.patch('/editions/:editionId/rooms/:roomId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const roomId = idParam(request, 'roomId');
     const room = await edit(editionId, async (db) => {
       const stored = (await listRooms(db, editionId)).find(({ id }) => id === roomId);
@@ -42,7 +41,7 @@ export function roomRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/rooms/:roomId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const roomId = idParam(request, 'roomId');
     await edit(editionId, (db) => deleteRoom(db, editionId, roomId)).catch(refuseRoomInUse);
     response.status(204).end();

@@ -17,7 +17,7 @@ export function agendaRoutes(parts: Parts): Router {
   router.use(sessionRoutes(parts), roomRoutes(parts), trackRoutes(parts));
 
   router.get('/editions/:editionId/agenda', async (request, response) => {
-    const { editionId } = await requireMember(pool, request);
+    const { editionId } = requireMember(request);
     // The version is read first, so an edit in between can only cause one download too many.
     const version = await readAgendaVersion(pool, editionId);
     response.set('ETag', `W/"${version}"`);
@@ -32,12 +32,12 @@ export function agendaRoutes(parts: Parts): Router {
   });
 
   router.get('/editions/:editionId/schedule', async (request, response) => {
-    const member = await requireMember(pool, request);
+    const member = requireMember(request);
     response.json({ items: await listSavedSessionIds(pool, member) });
   });
 
   router.put('/editions/:editionId/schedule/:sessionId', async (request, response) => {
-    const member = await requireMember(pool, request);
+    const member = requireMember(request);
     const session = await findSession(pool, member.editionId, idParam(request, 'sessionId'));
     await insertSavedSession(pool, member, orNotFound(session).id);
     live.tellUsers([member.userId], 'schedule');
@@ -45,7 +45,7 @@ export function agendaRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/schedule/:sessionId', async (request, response) => {
-    const member = await requireMember(pool, request);
+    const member = requireMember(request);
     await deleteSavedSession(pool, member, idParam(request, 'sessionId'));
     live.tellUsers([member.userId], 'schedule');
     response.status(204).end();

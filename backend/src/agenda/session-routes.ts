@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_SESSIONS, newSession, sessionFields } from '@wellmet/contract/agenda';
 import { Router } from 'express';
-import { editorOf, patched, refuseIfFull, refuseOnKey } from '../edition-editor/editing.ts';
+import { editorOf, patched } from '../edition-editor/editing.ts';
 import { bodyInCurrentZone } from '../edition-editor/zone-correction.ts';
-import { orNotFound } from '../http/errors.ts';
+import { orNotFound, refuseIfFull, refuseOnKey } from '../http/errors.ts';
 import { idParam, requireOrganizer } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
 import {
@@ -26,12 +26,11 @@ const refuseUnknownTrack = refuseOnKey(
 );
 
 export function sessionRoutes(parts: Parts): Router {
-  const { pool } = parts;
   const edit = editorOf(parts, 'agenda');
   const router = Router();
 
   router.post('/editions/:editionId/sessions', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const session = await edit(editionId, async (db) => {
       const body = await bodyInCurrentZone(db, editionId, request);
       const input = { id: randomUUID(), ...newSession.parse(body) };
@@ -45,7 +44,7 @@ export function sessionRoutes(parts: Parts): Router {
   });
 
   router.patch('/editions/:editionId/sessions/:sessionId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const sessionId = idParam(request, 'sessionId');
     const session = await edit(editionId, async (db) => {
       const stored = orNotFound(await findSession(db, editionId, sessionId));
@@ -60,7 +59,7 @@ export function sessionRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/sessions/:sessionId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const sessionId = idParam(request, 'sessionId');
     await edit(editionId, (db) => deleteSession(db, editionId, sessionId));
     response.status(204).end();

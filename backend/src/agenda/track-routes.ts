@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_TRACKS, newTrack, nextTrackColor, trackFields } from '@wellmet/contract/agenda';
 import { Router } from 'express';
-import { editorOf, patched, refuseIfFull, refuseOnKey } from '../edition-editor/editing.ts';
-import { orNotFound } from '../http/errors.ts';
+import { editorOf, patched } from '../edition-editor/editing.ts';
+import { orNotFound, refuseIfFull, refuseOnKey } from '../http/errors.ts';
 import { idParam, requireOrganizer } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
 import { deleteTrack, insertTrack, listTracks, updateTrack } from './track-queries.ts';
@@ -10,12 +10,11 @@ import { deleteTrack, insertTrack, listTracks, updateTrack } from './track-queri
 const refuseTakenName = refuseOnKey('tracks_by_name', 'name-taken', 'Another track has that name.');
 
 export function trackRoutes(parts: Parts): Router {
-  const { pool } = parts;
   const edit = editorOf(parts, 'agenda');
   const router = Router();
 
   router.post('/editions/:editionId/tracks', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const input = { id: randomUUID(), ...newTrack.parse(request.body) };
     const track = await edit(editionId, async (db) => {
       const tracks = await listTracks(db, editionId);
@@ -30,7 +29,7 @@ export function trackRoutes(parts: Parts): Router {
   });
 
   router.patch('/editions/:editionId/tracks/:trackId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const trackId = idParam(request, 'trackId');
     const track = await edit(editionId, async (db) => {
       const stored = (await listTracks(db, editionId)).find(({ id }) => id === trackId);
@@ -42,7 +41,7 @@ export function trackRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/tracks/:trackId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const trackId = idParam(request, 'trackId');
     await edit(editionId, (db) => deleteTrack(db, editionId, trackId));
     response.status(204).end();

@@ -30,7 +30,7 @@ export function postAnnouncement(
     }
 
     const count = await countAnnouncements(db, author.editionId);
-    if (count > MAX_ANNOUNCEMENTS) throw new Refusal('conflict', FEED_IS_FULL);
+    if (count > MAX_ANNOUNCEMENTS) throw new Refusal('too-large', FEED_IS_FULL);
     if (push) await queuePush(jobs, db, posted);
     return posted;
   });

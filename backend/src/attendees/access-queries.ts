@@ -1,17 +1,9 @@
-import { firstRow, type Db } from '../db/query.ts';
+import type { Db } from '../db/query.ts';
 
 export interface Access {
   editionId: string;
   sessionId: string;
   attendeeId: string;
-}
-
-export async function hasSession(db: Db, editionId: string, sessionId: string): Promise<boolean> {
-  const session = await firstRow(db, 'SELECT FROM sessions WHERE edition_id = $1 AND id = $2', [
-    editionId,
-    sessionId,
-  ]);
-  return session !== undefined;
 }
 
 export async function grantAccess(db: Db, access: Access): Promise<void> {

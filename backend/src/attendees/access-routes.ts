@@ -1,11 +1,12 @@
 import { Router, type RequestHandler } from 'express';
+import { findSession } from '../agenda/session-queries.ts';
 import { inTransaction, type Db } from '../db/query.ts';
-import { orNotFound, Refusal } from '../http/errors.ts';
+import { orNotFound } from '../http/errors.ts';
 import { idParam, requireOrganizer } from '../http/guards.ts';
 import { markChanged } from '../memberships/queries.ts';
 import { tellOrganizers } from '../memberships/tell-organizers.ts';
 import type { Parts } from '../parts.ts';
-import { grantAccess, hasSession, revokeAccess, type Access } from './access-queries.ts';
+import { grantAccess, revokeAccess, type Access } from './access-queries.ts';
 import { findAccountOf } from './queries.ts';
 
 /** One person at a time, so that two organizers who edit a list never undo each other's work. */
@@ -14,11 +15,11 @@ export function accessRoutes(parts: Parts): Router {
 
   function changeAccess(write: (db: Db, access: Access) => Promise<void>): RequestHandler {
     return async (request, response) => {
-      const { editionId } = await requireOrganizer(pool, request);
+      const { editionId } = requireOrganizer(request);
       const sessionId = idParam(request, 'sessionId');
       const attendeeId = idParam(request, 'attendeeId');
       const { userId } = orNotFound(await findAccountOf(pool, editionId, attendeeId));
-      if (!(await hasSession(pool, editionId, sessionId))) throw new Refusal('not-found');
+      orNotFound(await findSession(pool, editionId, sessionId));
 
       await inTransaction(pool, async (db) => {
         await markChanged(db, attendeeId);

@@ -24,7 +24,7 @@ export function attendeeRoutes(parts: Parts): Router {
   const router = Router().use(accessRoutes(parts));
 
   router.get('/editions/:editionId/attendees', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const { cursor, ...search } = attendeeQuery.parse(request.query);
     const attendees = await listAttendees(pool, editionId, search, readCursor(cursor, sortKey));
     response.json(
@@ -37,7 +37,7 @@ export function attendeeRoutes(parts: Parts): Router {
   });
 
   router.post('/editions/:editionId/attendees', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const { editionId } = organizer;
     const person = invitee.parse(request.body);
     const attendee = await inTransaction(pool, async (db): Promise<AddedAttendee> => {
@@ -52,7 +52,7 @@ export function attendeeRoutes(parts: Parts): Router {
   });
 
   router.patch('/editions/:editionId/attendees/:attendeeId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const attendeeId = idParam(request, 'attendeeId');
     const { role } = roleChange.parse(request.body);
     const { userId, attendee } = await inTransaction(pool, async (db) => {
@@ -68,7 +68,7 @@ export function attendeeRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/attendees/:attendeeId', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     await removeAttendee(parts, organizer, idParam(request, 'attendeeId'));
     response.status(204).end();
   });

@@ -1,5 +1,6 @@
 import { SIGN_IN_CODE_MINUTES } from '@wellmet/contract/accounts';
 import { firstRow, type Db } from '../db/query.ts';
+import type { Member } from '../memberships/queries.ts';
 import { hashToken, randomToken } from './secrets.ts';
 
 const GUESSES_PER_CODE = 5;
@@ -8,6 +9,8 @@ const SIGN_IN_DAYS = 180;
 export interface Caller {
   userId: string;
   signInId: string;
+  /** Read with the sign-in, so that checking a membership costs no second query. */
+  memberships: Omit<Member, 'userId'>[];
 }
 
 export async function replaceCode(db: Db, email: string, codeHmac: string): Promise<void> {
@@ -52,7 +55,10 @@ export function findCaller(db: Db, token: string): Promise<Caller | undefined> {
     db,
     {
       name: 'findCaller',
-      text: `SELECT user_id AS "userId", id AS "signInId"
+      text: `SELECT user_id AS "userId", id AS "signInId", to_json(ARRAY(
+               SELECT json_build_object('membershipId', id, 'editionId', edition_id, 'role', role)
+               FROM memberships WHERE user_id = sign_ins.user_id
+             )) AS memberships
              FROM sign_ins WHERE token_hash = $1 AND expires_at > now()`,
     },
     [hashToken(token)],

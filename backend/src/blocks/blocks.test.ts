@@ -75,3 +75,23 @@ test("blocking is no way to learn a stranger's name", async () => {
 
   expect((await user.put(`/blocks/${stranger.id}`)).status).toBe(404);
 });
+
+test('blocking and unblocking is no way to ask again after a decline', async () => {
+  const { edition, rita, marta } = await aMatchedPair();
+  const { body: request } = await ask(rita, marta, edition);
+  await marta.post(`/connections/${request.id}/decline`).expect(204);
+  await rita.put(`/blocks/${marta.id}`).expect(204);
+  await rita.delete(`/blocks/${marta.id}`).expect(204);
+
+  await ask(rita, marta, edition);
+
+  expect(await requestsOf(marta)).toEqual([]);
+});
+
+test('the request of someone who has since blocked me cannot be accepted', async () => {
+  const { edition, rita, marta } = await aMatchedPair();
+  const { body: request } = await ask(rita, marta, edition);
+  await rita.put(`/blocks/${marta.id}`).expect(204);
+
+  expect((await marta.post(`/connections/${request.id}/accept`)).status).toBe(404);
+});

@@ -1,6 +1,6 @@
 import type { PersonItem } from '@wellmet/contract/people';
-import { allRows, type Db } from '../db/query.ts';
-import { nameOnlyPerson } from '../people/who-sees-what.ts';
+import { allRows, firstRow, type Db } from '../db/query.ts';
+import { BLOCKED_WITH_VIEWER, nameOnlyPerson } from '../people/who-sees-what.ts';
 
 export function listBlocked(db: Db, userId: string): Promise<PersonItem[]> {
   return allRows<PersonItem>(
@@ -30,4 +30,12 @@ export async function deleteBlock(db: Db, userId: string, otherId: string): Prom
     otherId,
   ]);
   return rowCount === 1;
+}
+
+export async function isBlockedWith(db: Db, userId: string, otherId: string): Promise<boolean> {
+  const block = await firstRow(db, `SELECT WHERE $2 = ANY (${BLOCKED_WITH_VIEWER})`, [
+    userId,
+    otherId,
+  ]);
+  return block !== undefined;
 }

@@ -17,7 +17,7 @@ export function postRoutes(parts: Parts): Router {
   const router = Router();
 
   router.get('/editions/:editionId/channels/:channelId/posts', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const { id } = orNotFound(await findChannel(pool, organizer, idParam(request, 'channelId')));
     const { cursor } = pageQuery.parse(request.query);
     const posts = await listPosts(pool, id, readCursor(cursor, sortKey));
@@ -31,7 +31,7 @@ export function postRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/messages/:messageId', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const messageId = idParam(request, 'messageId');
     const { threadId } = orNotFound(await findMessage(pool, messageId));
     // A direct message is out of an organizer's reach until it is reported.

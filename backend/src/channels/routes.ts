@@ -6,10 +6,9 @@ import {
   type NewChannel,
 } from '@wellmet/contract/channels';
 import { Router, type Request, type RequestHandler } from 'express';
-import { violatesKey } from '../db/failures.ts';
 import { inTransaction, type Db } from '../db/query.ts';
 import { lockEdition } from '../editions/queries.ts';
-import { orNotFound, Refusal } from '../http/errors.ts';
+import { orNotFound, refuseIfFull, refuseOnKey } from '../http/errors.ts';
 import { idParam, requireMember, requireOrganizer } from '../http/guards.ts';
 import type { Member } from '../memberships/queries.ts';
 import type { Parts } from '../parts.ts';
@@ -24,18 +23,17 @@ import {
   updateChannel,
 } from './queries.ts';
 
-function refuseTakenName(error: unknown): never {
-  if (!violatesKey(error, 'channels_by_name')) throw error;
-  throw new Refusal('name-taken', 'This event already has a channel with that name.');
-}
+const refuseTakenName = refuseOnKey(
+  'channels_by_name',
+  'name-taken',
+  'This event already has a channel with that name.',
+);
 
 /** Gives the channel's id. A retry with the same id makes no second one. */
 async function createChannel(db: Db, organizer: Member, input: NewChannel): Promise<string> {
   await lockEdition(db, organizer.editionId);
   if (input.id && (await findChannel(db, organizer, input.id))) return input.id;
-  if ((await countChannels(db, organizer.editionId)) >= MAX_CHANNELS) {
-    throw new Refusal('invalid-input', `An event can have at most ${MAX_CHANNELS} channels.`);
-  }
+  refuseIfFull(await countChannels(db, organizer.editionId), MAX_CHANNELS, 'channels');
   return insertChannel(db, organizer.editionId, input).catch(refuseTakenName);
 }
 
@@ -49,7 +47,7 @@ export function channelRoutes(parts: Parts): Router {
 
   function changeMembership(change: typeof joinChannel): RequestHandler {
     return async (request, response) => {
-      const member = await requireMember(pool, request);
+      const member = requireMember(request);
       const { id } = await requireChannel(member, request);
       await change(pool, member.userId, id);
       live.tellUsers([member.userId], 'inbox');
@@ -58,12 +56,12 @@ export function channelRoutes(parts: Parts): Router {
   }
 
   router.get('/editions/:editionId/channels', async (request, response) => {
-    const { userId, editionId } = await requireMember(pool, request);
+    const { userId, editionId } = requireMember(request);
     response.json({ items: await listChannels(pool, userId, { editionId }) });
   });
 
   router.post('/editions/:editionId/channels', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const input = newChannel.parse(request.body);
     const id = await inTransaction(pool, (db) => createChannel(db, organizer, input));
     live.tellEdition(organizer.editionId, 'channels');
@@ -71,7 +69,7 @@ export function channelRoutes(parts: Parts): Router {
   });
 
   router.patch('/editions/:editionId/channels/:channelId', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const { id } = await requireChannel(organizer, request);
     await updateChannel(pool, id, channelChanges.parse(request.body)).catch(refuseTakenName);
     live.tellEdition(organizer.editionId, 'channels');

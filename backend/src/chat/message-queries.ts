@@ -1,12 +1,12 @@
 import type { Message, NewMessage, ThreadType } from '@wellmet/contract/chat';
-import { allRows, firstRow, onlyRow, type Db } from '../db/query.ts';
+import { allRows, asInstant, firstRow, onlyRow, type Db } from '../db/query.ts';
 import { BLOCKED_WITH_VIEWER, SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
 
 /** The contract's Message as the viewer ($1) sees it, from `messages` and `threads`. */
 export const MESSAGE_COLUMNS = `messages.id, threads.id AS "threadId", threads.type AS "threadType",
   messages.seq, messages.sender_id AS "senderId", messages.body, messages.removed,
   messages.client_id AS "clientId",
-  to_char(messages.sent_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "sentAt",
+  ${asInstant('messages.sent_at')} AS "sentAt",
   (
     SELECT CASE WHEN seen.shows_profile AND threads.type = 'channel'
       THEN json_build_object(

@@ -71,6 +71,7 @@ export interface CheckIn {
   firstScanId: string;
 }
 
+// The update that changes nothing makes RETURNING include the scans that were stored earlier.
 const RECORD = {
   name: 'record-scans',
   text: `WITH stored AS (

@@ -1,7 +1,7 @@
 // A roster is the contract's RosterUpdate, as JSON text that PostgreSQL writes. Parsing 50,000 rows
 // here and writing them out again would hold up every scan meanwhile.
 import { ENTRANCE } from '@wellmet/contract/check-in-roster';
-import { firstRow, onlyRow, type Db } from '../db/query.ts';
+import { asInstant, firstRow, onlyRow, type Db } from '../db/query.ts';
 import { currentVersion, fromEtag, toEtag, type RosterVersion } from './roster-version.ts';
 
 interface Roster {
@@ -14,7 +14,7 @@ const ENTRIES = `SELECT id, name, company, search_text AS "searchText", badge_ha
     (
       SELECT coalesce(json_object_agg(
         coalesce(session_id::text, '${ENTRANCE}'),
-        to_char(at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+        ${asInstant('at')}
       ), '{}')
       FROM check_ins WHERE membership_id = attendees.id
     ) AS "checkIns"

@@ -15,19 +15,19 @@ export function checkInRoutes(parts: Parts): Router {
   const router = Router();
 
   router.get('/editions/:editionId/badge', async (request, response) => {
-    const { membershipId } = await requireMember(pool, request);
+    const { membershipId } = requireMember(request);
     response.json(orNotFound(await findBadge(pool, membershipId)));
   });
 
   router.get('/editions/:editionId/roster', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const roster = await readRoster(pool, editionId, request.get('If-None-Match'));
     if (roster) response.set('ETag', roster.etag).type('json').send(roster.json);
     else response.status(304).end();
   });
 
   router.post('/editions/:editionId/scans', async (request, response) => {
-    const scanner = await requireOrganizer(pool, request);
+    const scanner = requireOrganizer(request);
     const { scans } = scanBatch.parse(request.body);
     const { results, enteredUserIds } = await judgeScans(pool, scanner, scans);
     live.tellUsers(enteredUserIds, 'badge');
@@ -36,7 +36,7 @@ export function checkInRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/scans/:scanId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const scanId = idParam(request, 'scanId');
     const userIds = await inTransaction(pool, (db) => undoScan(db, editionId, scanId));
     live.tellUsers(userIds, 'badge');

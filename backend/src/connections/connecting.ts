@@ -1,5 +1,6 @@
 import type { ConnectionOutcome, NewConnection } from '@wellmet/contract/connections';
 import { lockUsers } from '../accounts/queries.ts';
+import { isBlockedWith } from '../blocks/queries.ts';
 import { deleteContact, findContact, keepContactIfNoted } from '../contacts/queries.ts';
 import type { Db } from '../db/query.ts';
 import { orNotFound, Refusal } from '../http/errors.ts';
@@ -31,6 +32,11 @@ export async function findAddresseeId(
   return addresseeId;
 }
 
+export async function lockUnblockedPair(db: Db, userId: string, otherId: string): Promise<void> {
+  await lockUsers(db, [userId, otherId]);
+  if (await isBlockedWith(db, userId, otherId)) throw new Refusal('not-found');
+}
+
 /** Sends a request. A repeat changes nothing, and one that crosses theirs accepts it. */
 export async function requestConnection(
   db: Db,
@@ -38,7 +44,7 @@ export async function requestConnection(
   addresseeId: string,
   input: NewConnection,
 ): Promise<void> {
-  await lockUsers(db, [sender.userId, addresseeId]);
+  await lockUnblockedPair(db, sender.userId, addresseeId);
 
   const existing = await findByPair(db, sender.userId, addresseeId);
   if (existing) {

@@ -27,8 +27,12 @@ export function findByPair(
   );
 }
 
+/** The user's own unanswered request stays, or blocking and unblocking would undo a decline. */
 export async function deleteByPair(db: Db, userId: string, otherId: string): Promise<void> {
-  await db.query(`DELETE FROM connections WHERE ${IS_THE_PAIR}`, [userId, otherId]);
+  await db.query(
+    `DELETE FROM connections WHERE ${IS_THE_PAIR} AND (status = 'accepted' OR addressee_id = $1)`,
+    [userId, otherId],
+  );
 }
 
 export function findAddressedTo(

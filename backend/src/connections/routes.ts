@@ -1,11 +1,15 @@
 import { newConnection } from '@wellmet/contract/connections';
 import { Router, type Request } from 'express';
-import { lockUsers } from '../accounts/queries.ts';
 import { inTransaction } from '../db/query.ts';
 import { orNotFound } from '../http/errors.ts';
 import { callerOf, idParam, requireMember } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
-import { describePair, findAddresseeId, requestConnection } from './connecting.ts';
+import {
+  describePair,
+  findAddresseeId,
+  lockUnblockedPair,
+  requestConnection,
+} from './connecting.ts';
 import { accept, decline, findAddressedTo, listRequests, type Connection } from './queries.ts';
 
 export function connectionRoutes({ pool, live }: Parts): Router {
@@ -21,7 +25,7 @@ export function connectionRoutes({ pool, live }: Parts): Router {
   });
 
   router.post('/editions/:editionId/connections', async (request, response) => {
-    const sender = await requireMember(pool, request);
+    const sender = requireMember(request);
     const input = newConnection.parse(request.body);
     const addresseeId = await findAddresseeId(pool, sender, input);
     const outcome = await inTransaction(pool, async (db) => {
@@ -37,7 +41,7 @@ export function connectionRoutes({ pool, live }: Parts): Router {
   router.post('/connections/:connectionId/accept', async (request, response) => {
     const { id, requesterId, addresseeId } = await requireAddressee(request);
     const outcome = await inTransaction(pool, async (db) => {
-      await lockUsers(db, [requesterId, addresseeId]);
+      await lockUnblockedPair(db, requesterId, addresseeId);
       await accept(db, id);
       return describePair(db, addresseeId, requesterId);
     });

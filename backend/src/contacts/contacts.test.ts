@@ -6,6 +6,7 @@ import {
   connect,
   contactsOf,
 } from '@wellmet/test/builders/networking';
+import { aListener } from '@wellmet/test/server/sockets';
 import { describe, expect, test } from 'vitest';
 
 const edit = (user, other, changes) =>
@@ -92,6 +93,16 @@ test("a contact's editions that I have not joined stay unknown to me", async () 
   await theNextEdition(marta);
 
   expect((await contactsOf(rita))[0].sharedEditionIds).toEqual([edition.id]);
+});
+
+test('my phone is told when a contact joins an edition', async () => {
+  const { rita, marta } = await aConnectedPair();
+  const next = await theNextEdition(rita);
+  const { changes } = await aListener(rita);
+
+  await join(marta, next);
+
+  await expect.poll(() => changes).toContain('contacts');
 });
 
 describe("a contact's e-mail address", () => {

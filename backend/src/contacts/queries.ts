@@ -7,6 +7,7 @@ import { nameOnlyPerson, SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
 // What both kinds of entry take from the user's own side.
 const OWN_COLUMNS = `mine.other_id, mine.edition_id, mine.note, mine.follow_up, mine.share_email`;
 
+// IS TRUE has the user's editions read once, where the planner would join them for each contact.
 const CONNECTED = `
   SELECT ${OWN_COLUMNS}, seen.name, seen.person, connections.reasons,
     connections.note AS request_note, connections.requester_id = $1 AS requested_by_me,

@@ -57,3 +57,8 @@ export async function inTransaction<Result>(
 export function forJobs(db: Db): PgBoss.Db {
   return { executeSql: (text, values) => db.query(text, values) };
 }
+
+/** A timestamp in the contract's form, for JSON that PostgreSQL writes itself. */
+export function asInstant(column: string): string {
+  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

@@ -1,9 +1,7 @@
 import type { Changeable } from '@wellmet/contract/changes';
 import { z, type ZodType } from 'zod';
-import { violatesKey } from '../db/failures.ts';
 import { inTransaction, type Db } from '../db/query.ts';
 import { lockEdition } from '../editions/queries.ts';
-import { Refusal } from '../http/errors.ts';
 import type { Parts } from '../parts.ts';
 
 type Edit = <Result>(editionId: string, work: (db: Db) => Promise<Result>) => Promise<Result>;
@@ -27,18 +25,4 @@ export function patched<Fields>(
   fields: ZodType<Fields>,
 ): Fields & { id: string } {
   return { id: stored.id, ...fields.parse({ ...stored, ...z.looseObject({}).parse(changes) }) };
-}
-
-export function refuseIfFull(count: number, max: number, things: string): void {
-  if (count >= max) throw new Refusal('too-large', `An event can have at most ${max} ${things}.`);
-}
-
-/** For `catch`: turns the violation of one named key into a refusal that explains it. */
-export function refuseOnKey(
-  constraint: string,
-  ...refusal: ConstructorParameters<typeof Refusal>
-): (error: unknown) => never {
-  return (error) => {
-    throw violatesKey(error, constraint) ? new Refusal(...refusal) : error;
-  };
 }

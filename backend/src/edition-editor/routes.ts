@@ -7,7 +7,7 @@ import { orNotFound } from '../http/errors.ts';
 import { requireOrganizer } from '../http/guards.ts';
 import { insertImage } from '../images/queries.ts';
 import { imageBody, reencode } from '../images/upload.ts';
-import { listOrganizerIds } from '../memberships/queries.ts';
+import { tellOrganizers } from '../memberships/tell-organizers.ts';
 import type { Parts } from '../parts.ts';
 import { editorOf, patched } from './editing.ts';
 import { deleteMapImage, replaceMapImage, setInviteCode, updateEdition } from './queries.ts';
@@ -17,13 +17,13 @@ import { keepClockTimes } from './zone-correction.ts';
 const MAP_SIZE = { width: MAP_LONGEST_SIDE, height: MAP_LONGEST_SIDE, fit: 'inside' } as const;
 
 export function editionEditorRoutes(parts: Parts): Router {
-  const { pool, live } = parts;
+  const { pool } = parts;
   const edit = editorOf(parts, 'editions', 'agenda');
   const router = Router();
   router.use(topicRoutes(parts));
 
   router.patch('/editions/:editionId', async (request, response) => {
-    const { userId, editionId } = await requireOrganizer(pool, request);
+    const { userId, editionId } = requireOrganizer(request);
     const edition = await edit(editionId, async (db) => {
       const stored = orNotFound(await findEdition(db, userId, editionId));
       const details = patched(stored, request.body, editionDetails);
@@ -37,14 +37,14 @@ export function editionEditorRoutes(parts: Parts): Router {
   });
 
   router.post('/editions/:editionId/invite-code', async (request, response) => {
-    const { userId, editionId } = await requireOrganizer(pool, request);
+    const { userId, editionId } = requireOrganizer(request);
     await setInviteCode(pool, editionId, await unusedInviteCode(pool));
-    live.tellUsers(await listOrganizerIds(pool, editionId), 'editions');
+    await tellOrganizers(parts, editionId, 'editions');
     response.json(orNotFound(await findEdition(pool, userId, editionId)));
   });
 
   router.put('/editions/:editionId/map', imageBody, async (request, response) => {
-    const { userId, editionId } = await requireOrganizer(pool, request);
+    const { userId, editionId } = requireOrganizer(request);
     const image = await reencode(request.body, MAP_SIZE);
     const edition = await edit(editionId, async (db) => {
       await replaceMapImage(db, editionId, await insertImage(db, { editionId }, image));
@@ -54,7 +54,7 @@ export function editionEditorRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/map', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     await edit(editionId, (db) => deleteMapImage(db, editionId));
     response.status(204).end();
   });

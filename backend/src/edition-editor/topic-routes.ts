@@ -2,10 +2,10 @@ import { topicFields } from '@wellmet/contract/edition-editor';
 import { MAX_TOPICS } from '@wellmet/contract/editions';
 import { Router } from 'express';
 import { z } from 'zod';
-import { orNotFound } from '../http/errors.ts';
+import { orNotFound, refuseIfFull, refuseOnKey } from '../http/errors.ts';
 import { requireOrganizer } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
-import { editorOf, refuseIfFull, refuseOnKey } from './editing.ts';
+import { editorOf } from './editing.ts';
 import { deleteTopic, insertTopic, listTopics, renameTopic } from './topic-queries.ts';
 
 const topicParams = z.object({ topicId: z.string().regex(/^\d{1,9}$/, 'This is not a valid id.') });
@@ -19,12 +19,12 @@ export function topicRoutes(parts: Parts): Router {
   const router = Router();
 
   router.get('/editions/:editionId/topics', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     response.json({ items: await listTopics(pool, editionId) });
   });
 
   router.post('/editions/:editionId/topics', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const { name } = topicFields.parse(request.body);
     const topic = await editList(editionId, async (db) => {
       const topics = await listTopics(db, editionId);
@@ -37,7 +37,7 @@ export function topicRoutes(parts: Parts): Router {
   });
 
   router.patch('/editions/:editionId/topics/:topicId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const { topicId } = topicParams.parse(request.params);
     const { name } = topicFields.parse(request.body);
     const topic = await editDeclared(editionId, async (db) => {
@@ -50,7 +50,7 @@ export function topicRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/topics/:topicId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const { topicId } = topicParams.parse(request.params);
     await editDeclared(editionId, (db) => deleteTopic(db, editionId, topicId));
     response.status(204).end();

@@ -34,9 +34,10 @@ export async function joinEdition(db: Db, userId: string, editionId: string): Pr
   // An invitation written at this very moment must not become a second membership.
   await lockEdition(db, editionId);
   if (await isBarred(db, userId, editionId)) throw new Refusal('barred');
+  // Claimed first, so that someone who was invited as an organizer can take the edition over.
+  await claimInvitation(db, userId, editionId);
   if ((await listOrganizerIds(db, editionId)).length === 0) throw new Refusal('edition-closed');
 
-  await claimInvitation(db, userId, editionId);
   await insertMembership(db, userId, editionId, 'attendee');
   await joinArrivalChannels(db, userId, editionId);
   return orNotFound(await findEdition(db, userId, editionId));

@@ -53,12 +53,12 @@ export function editionRoutes(parts: Parts): Router {
     const { userId } = callerOf(request);
     const { id } = await editionNamedByCode(request);
     const edition = await inTransaction(pool, (db) => joinEdition(db, userId, id));
-    tellOfArrival(parts, userId, id);
+    await tellOfArrival(parts, userId, id);
     response.json(edition);
   });
 
   router.delete('/editions/:editionId/membership', async (request, response) => {
-    const { membershipId, userId, editionId } = await requireMember(pool, request);
+    const { membershipId, userId, editionId } = requireMember(request);
     await inTransaction(pool, async (db) => {
       await refuseIfLastOrganizer(db, userId, editionId);
       await deleteMembership(db, membershipId);

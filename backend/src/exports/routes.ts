@@ -9,7 +9,7 @@ export function exportRoutes({ pool }: Parts): Router {
 
   for (const kind of EXPORT_KINDS) {
     router.get(`/editions/:editionId/exports/${kind}`, async (request, response) => {
-      const { editionId } = await requireOrganizer(pool, request);
+      const { editionId } = requireOrganizer(request);
       response.json({ items: await listExportRows(pool, editionId, kind) });
     });
   }

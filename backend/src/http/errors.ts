@@ -26,6 +26,20 @@ export function orNotFound<Value>(value: Value | undefined): Value {
   return value;
 }
 
+export function refuseIfFull(count: number, max: number, things: string): void {
+  if (count >= max) throw new Refusal('too-large', `An event can have at most ${max} ${things}.`);
+}
+
+/** For `catch`: turns the violation of one named key into a refusal that explains it. */
+export function refuseOnKey(
+  constraint: string,
+  ...refusal: ConstructorParameters<typeof Refusal>
+): (error: unknown) => never {
+  return (error) => {
+    throw violatesKey(error, constraint) ? new Refusal(...refusal) : error;
+  };
+}
+
 /** How Express and its body parsers report a request that they cannot read. */
 interface UnreadableRequest extends Error {
   status: number;

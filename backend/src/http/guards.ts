@@ -2,7 +2,7 @@ import { id } from '@wellmet/contract/fields';
 import type { Request, RequestHandler } from 'express';
 import { findCaller, type Caller } from '../auth/queries.ts';
 import type { Db } from '../db/query.ts';
-import { findMember, type Member } from '../memberships/queries.ts';
+import type { Member } from '../memberships/queries.ts';
 import { orNotFound, Refusal } from './errors.ts';
 
 const callers = new WeakMap<Request, Caller>();
@@ -30,12 +30,14 @@ export function idParam(request: Request, name: string): string {
 }
 
 /** The caller's membership of the route's `:editionId`. To anyone else the edition is not there. */
-export async function requireMember(db: Db, request: Request): Promise<Member> {
-  return orNotFound(await findMember(db, callerOf(request).userId, idParam(request, 'editionId')));
+export function requireMember(request: Request): Member {
+  const { userId, memberships } = callerOf(request);
+  const wantedId = idParam(request, 'editionId');
+  return { userId, ...orNotFound(memberships.find(({ editionId }) => editionId === wantedId)) };
 }
 
-export async function requireOrganizer(db: Db, request: Request): Promise<Member> {
-  const member = await requireMember(db, request);
+export function requireOrganizer(request: Request): Member {
+  const member = requireMember(request);
   if (member.role !== 'organizer') throw new Refusal('organizers-only');
   return member;
 }

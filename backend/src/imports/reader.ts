@@ -1,4 +1,4 @@
-// The entry point of the process in which `readUpload` has files read.
+// Runs in the child process that read-upload.ts starts.
 import type { ErrorBody } from '@wellmet/contract/errors';
 import type { ImportKind } from '@wellmet/contract/imports';
 import { Refusal } from '../http/errors.ts';

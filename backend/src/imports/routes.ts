@@ -20,8 +20,8 @@ export function importRoutes(parts: Parts): Router {
   const router = Router();
 
   // Runs before the body is read, so that nobody else's file is ever held in memory.
-  const organizersOnly: RequestHandler = async (request, _response, next) => {
-    await requireOrganizer(pool, request);
+  const organizersOnly: RequestHandler = (request, _response, next) => {
+    requireOrganizer(request);
     next();
   };
 
@@ -37,7 +37,7 @@ export function importRoutes(parts: Parts): Router {
   router.use('/editions/:editionId/imports', organizersOnly, fileBody);
 
   router.post('/editions/:editionId/imports/attendees', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const upload = await uploadOf(request, organizer);
     const reading = await readUpload('attendees', upload);
     const act = upload.preview ? previewAttendees : importAttendees;
@@ -45,7 +45,7 @@ export function importRoutes(parts: Parts): Router {
   });
 
   router.post('/editions/:editionId/imports/agenda', async (request, response) => {
-    const upload = await uploadOf(request, await requireOrganizer(pool, request));
+    const upload = await uploadOf(request, requireOrganizer(request));
     const reading = await readUpload('agenda', upload);
     const { edition, preview } = upload;
     const report = preview

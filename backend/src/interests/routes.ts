@@ -10,12 +10,12 @@ export function interestRoutes({ pool, live }: Parts): Router {
   const router = Router();
 
   router.get('/editions/:editionId/interests', async (request, response) => {
-    const { userId, editionId } = await requireMember(pool, request);
+    const { userId, editionId } = requireMember(request);
     response.json({ items: await listInterests(pool, userId, editionId) });
   });
 
   router.put('/editions/:editionId/interests', async (request, response) => {
-    const { userId, editionId } = await requireMember(pool, request);
+    const { userId, editionId } = requireMember(request);
     const { interests } = declaredInterests.parse(request.body);
     const items = await inTransaction(pool, async (db) => {
       await replaceInterests(db, userId, editionId, interests);

@@ -67,8 +67,9 @@ test('an address that the mail server refuses holds up no other', async () => {
     mail.to === 'gone@example.com' ? Promise.reject(refused) : deliver(mail),
   );
 
+  await expectToWait(await invite(edition, { email: 'gone@example.com' }), '5 hours');
+
   const other = await invite(edition);
-  await invite(edition, { email: 'gone@example.com' });
 
   await expectOneMail(other);
 });

@@ -26,7 +26,7 @@ export function invitationRoutes(parts: Parts): Router {
       if (!(await isInvitedOrMember(db, userId, editionId))) throw new Refusal('not-found');
       return joinEdition(db, userId, editionId);
     });
-    tellOfArrival(parts, userId, editionId);
+    await tellOfArrival(parts, userId, editionId);
     response.json(edition);
   });
 

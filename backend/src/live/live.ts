@@ -2,6 +2,9 @@ import type { Changeable } from '@wellmet/contract/changes';
 import { rooms } from './rooms.ts';
 import type { SocketServer } from './socket-server.ts';
 
+// Keeps a whole edition's refetches to 500 a second, so that the doors are not left waiting.
+const MS_PER_REFETCH = 2;
+
 /** How routes reach the phones that are connected. Call these after the commit. */
 export interface Live {
   io: SocketServer;
@@ -24,9 +27,10 @@ export function createLive(io: SocketServer): Live {
     io,
     tellUsers,
     tellEdition(editionId, ...changed) {
-      for (const what of changed) {
-        io.to(rooms.edition(editionId)).emit('changed', { what, editionId });
-      }
+      const room = rooms.edition(editionId);
+      const phones = io.sockets.adapter.rooms.get(room)?.size ?? 0;
+      const withinMs = phones * changed.length * MS_PER_REFETCH;
+      for (const what of changed) io.to(room).emit('changed', { what, editionId, withinMs });
     },
     addToEdition(userId, editionId) {
       io.in(rooms.user(userId)).socketsJoin(rooms.edition(editionId));

@@ -1,13 +1,12 @@
 import type { ErrorCode } from '@wellmet/contract/errors';
 import type { PhoneEvents, ServerEvents } from '@wellmet/contract/socket';
-import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
-import { findCaller, type Caller } from '../auth/queries.ts';
+import { Server, type Socket } from 'socket.io';
+import { findCaller } from '../auth/queries.ts';
 import type { Db } from '../db/query.ts';
-import { listEditionIds } from '../memberships/queries.ts';
 import { rooms } from './rooms.ts';
 
-export type SocketServer = Server<PhoneEvents, ServerEvents, DefaultEventsMap, Caller>;
-export type PhoneSocket = Socket<PhoneEvents, ServerEvents, DefaultEventsMap, Caller>;
+export type SocketServer = Server<PhoneEvents, ServerEvents>;
+export type PhoneSocket = Socket<PhoneEvents, ServerEvents>;
 
 /** Puts a signed-in socket in its rooms, or gives the reason to turn it away. */
 async function admit(db: Db, socket: PhoneSocket): Promise<ErrorCode | undefined> {
@@ -15,12 +14,10 @@ async function admit(db: Db, socket: PhoneSocket): Promise<ErrorCode | undefined
   const caller = typeof token === 'string' && (await findCaller(db, token));
   if (!caller) return 'signed-out';
 
-  socket.data = caller;
-  const editionIds = await listEditionIds(db, caller.userId);
   await socket.join([
     rooms.signIn(caller.signInId),
     rooms.user(caller.userId),
-    ...editionIds.map(rooms.edition),
+    ...caller.memberships.map(({ editionId }) => rooms.edition(editionId)),
   ]);
   return undefined;
 }

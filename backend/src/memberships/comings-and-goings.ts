@@ -2,10 +2,23 @@ import { listContactIds } from '../contacts/queries.ts';
 import type { Parts } from '../parts.ts';
 import { tellDoorsSoon } from './tell-organizers.ts';
 
-/** Call after the commit, for someone who joined by code or accepted an invitation. */
-export function tellOfArrival(parts: Parts, userId: string, editionId: string): void {
-  parts.live.addToEdition(userId, editionId);
+async function tellContactsAndDoors(
+  parts: Parts,
+  userId: string,
+  editionId: string,
+): Promise<void> {
+  parts.live.tellUsers(await listContactIds(parts.pool, userId), 'contacts');
   tellDoorsSoon(parts, editionId);
+}
+
+/** Call after the commit, for someone who joined by code or accepted an invitation. */
+export async function tellOfArrival(
+  parts: Parts,
+  userId: string,
+  editionId: string,
+): Promise<void> {
+  parts.live.addToEdition(userId, editionId);
+  await tellContactsAndDoors(parts, userId, editionId);
 }
 
 /** Call after the commit, for someone who left an edition or was removed from it. */
@@ -14,8 +27,6 @@ export async function tellOfDeparture(
   userId: string,
   editionId: string,
 ): Promise<void> {
-  const { pool, live } = parts;
-  live.removeFromEdition(userId, editionId);
-  live.tellUsers(await listContactIds(pool, userId), 'contacts');
-  tellDoorsSoon(parts, editionId);
+  parts.live.removeFromEdition(userId, editionId);
+  await tellContactsAndDoors(parts, userId, editionId);
 }

@@ -6,7 +6,7 @@ import { countCheckInsPerHour, countTotals, listSessionAttendance } from './quer
 
 export function metricsRoutes({ pool }: Parts): Router {
   return Router().get('/editions/:editionId/metrics', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const checkInsPerHour = await countCheckInsPerHour(pool, editionId);
     response.json({
       ...(await countTotals(pool, editionId)),

@@ -1,5 +1,5 @@
 import { id, searchQuery, text } from '@wellmet/contract/fields';
-import type { PersonInEdition } from '@wellmet/contract/people';
+import type { Suggestion } from '@wellmet/contract/suggestions';
 import { Router } from 'express';
 import { z } from 'zod';
 import { orNotFound } from '../http/errors.ts';
@@ -7,7 +7,6 @@ import { idParam, requireMember } from '../http/guards.ts';
 import { pageOf, readCursor } from '../http/paging.ts';
 import { findReasons } from '../interests/queries.ts';
 import type { Parts } from '../parts.ts';
-import { isHidden } from '../suggestions/hidden-queries.ts';
 import { findInDirectory, searchDirectory } from './queries.ts';
 
 const sortKey = z.tuple([text(500), id]);
@@ -16,7 +15,7 @@ export function peopleRoutes({ pool }: Parts): Router {
   const router = Router();
 
   router.get('/editions/:editionId/people', async (request, response) => {
-    const viewer = await requireMember(pool, request);
+    const viewer = requireMember(request);
     const { q, cursor } = searchQuery.parse(request.query);
     const people = await searchDirectory(pool, viewer, q, readCursor(cursor, sortKey));
     response.json(
@@ -29,13 +28,12 @@ export function peopleRoutes({ pool }: Parts): Router {
   });
 
   router.get('/editions/:editionId/people/:userId', async (request, response) => {
-    const viewer = await requireMember(pool, request);
+    const viewer = requireMember(request);
     const person = orNotFound(await findInDirectory(pool, viewer, idParam(request, 'userId')));
     response.json({
       person,
       reasons: await findReasons(pool, viewer.userId, person.id, viewer.editionId),
-      hidden: await isHidden(pool, viewer, person.id),
-    } satisfies PersonInEdition);
+    } satisfies Suggestion);
   });
 
   return router;

@@ -3,7 +3,7 @@ import { removeAttendee } from '../attendees/removing.ts';
 import { removeMessage } from '../chat/removing.ts';
 import type { Db } from '../db/query.ts';
 import { orNotFound, Refusal } from '../http/errors.ts';
-import { findMember, listOrganizerIds, type Member } from '../memberships/queries.ts';
+import { findMember, insertBar, listOrganizerIds, type Member } from '../memberships/queries.ts';
 import type { Parts } from '../parts.ts';
 import { findKnownName } from '../people/queries.ts';
 import {
@@ -25,7 +25,11 @@ async function editionFor(db: Db, reporterId: string, report: NewReport): Promis
 }
 
 /** Not even a `changed` event may reach the person reported. */
-async function tellOrganizers(parts: Parts, editionId: string, reportedId: string): Promise<void> {
+async function tellOtherOrganizers(
+  parts: Parts,
+  editionId: string,
+  reportedId: string,
+): Promise<void> {
   const organizerIds = await listOrganizerIds(parts.pool, editionId);
   const others = organizerIds.filter((id) => id !== reportedId);
   parts.live.tellUsers(others, 'reports');
@@ -48,7 +52,7 @@ export async function fileReport(
     );
   }
   await insertReport(pool, reporterId, { ...report, editionId });
-  await tellOrganizers(parts, editionId, report.userId);
+  await tellOtherOrganizers(parts, editionId, report.userId);
 }
 
 /** Removing the member removes the reported message too. The report goes last, so a retry is safe. */
@@ -69,8 +73,10 @@ export async function resolveReport(
   if (action === 'remove-member') {
     const member = await findMember(pool, report.reportedId, editionId);
     if (member) await removeAttendee(parts, organizer, member.membershipId);
+    // Leaving before the decision must not keep the door open.
+    else await insertBar(pool, report.reportedId, editionId);
   }
   if (action !== 'dismiss' && report.messageId) await removeMessage(parts, report.messageId);
   await deleteReport(pool, reportId);
-  await tellOrganizers(parts, editionId, report.reportedId);
+  await tellOtherOrganizers(parts, editionId, report.reportedId);
 }

@@ -54,6 +54,16 @@ test('a member who is removed cannot rejoin', async () => {
   expect(body.error.code).toBe('barred');
 });
 
+test('a member cannot escape removal by leaving first', async () => {
+  const { edition, marta, id } = await aReport();
+  await marta.delete(`${edition.path}/membership`).expect(204);
+
+  await resolve(edition, id, 'remove-member');
+
+  const { body } = await marta.post('/editions/join').send({ inviteCode: edition.inviteCode });
+  expect(body.error.code).toBe('barred');
+});
+
 test('an organizer who comes second is told so', async () => {
   const { edition, id } = await aReport();
   await resolve(edition, id, 'dismiss');

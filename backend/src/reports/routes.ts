@@ -28,7 +28,7 @@ export function reportRoutes(parts: Parts): Router {
   });
 
   router.get('/editions/:editionId/reports', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const { cursor } = pageQuery.parse(request.query);
     const reports = await listReports(pool, organizer, readCursor(cursor, sortKey));
     response.json(
@@ -41,7 +41,7 @@ export function reportRoutes(parts: Parts): Router {
   });
 
   router.post('/editions/:editionId/reports/:reportId/resolve', async (request, response) => {
-    const organizer = await requireOrganizer(pool, request);
+    const organizer = requireOrganizer(request);
     const { action } = reportDecision.parse(request.body);
     await resolveReport(parts, organizer, idParam(request, 'reportId'), action);
     response.status(204).end();

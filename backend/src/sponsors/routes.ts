@@ -6,8 +6,8 @@ import {
   sponsorFields,
 } from '@wellmet/contract/sponsors';
 import { Router } from 'express';
-import { editorOf, patched, refuseIfFull } from '../edition-editor/editing.ts';
-import { orNotFound } from '../http/errors.ts';
+import { editorOf, patched } from '../edition-editor/editing.ts';
+import { orNotFound, refuseIfFull } from '../http/errors.ts';
 import { idParam, requireMember, requireOrganizer } from '../http/guards.ts';
 import { insertImage } from '../images/queries.ts';
 import { imageBody, reencode } from '../images/upload.ts';
@@ -30,12 +30,12 @@ export function sponsorRoutes(parts: Parts): Router {
   const router = Router();
 
   router.get('/editions/:editionId/sponsors', async (request, response) => {
-    const { editionId } = await requireMember(pool, request);
+    const { editionId } = requireMember(request);
     response.json({ items: await listSponsors(pool, editionId) });
   });
 
   router.post('/editions/:editionId/sponsors', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const input = { id: randomUUID(), ...newSponsor.parse(request.body), logoUrl: null };
     const sponsor = await edit(editionId, async (db) => {
       const sponsors = await listSponsors(db, editionId);
@@ -49,7 +49,7 @@ export function sponsorRoutes(parts: Parts): Router {
   });
 
   router.patch('/editions/:editionId/sponsors/:sponsorId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const sponsorId = idParam(request, 'sponsorId');
     const sponsor = await edit(editionId, async (db) => {
       const stored = orNotFound(await findSponsor(db, editionId, sponsorId));
@@ -61,7 +61,7 @@ export function sponsorRoutes(parts: Parts): Router {
   });
 
   router.delete('/editions/:editionId/sponsors/:sponsorId', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const sponsorId = idParam(request, 'sponsorId');
     await edit(editionId, (db) => deleteSponsor(db, editionId, sponsorId));
     response.status(204).end();
@@ -71,7 +71,7 @@ export function sponsorRoutes(parts: Parts): Router {
     '/editions/:editionId/sponsors/:sponsorId/logo',
     imageBody,
     async (request, response) => {
-      const { editionId } = await requireOrganizer(pool, request);
+      const { editionId } = requireOrganizer(request);
       const sponsorId = idParam(request, 'sponsorId');
       const logo = await reencode(request.body, LOGO_SIZE);
       const sponsor = await edit(editionId, async (db) => {
@@ -83,7 +83,7 @@ export function sponsorRoutes(parts: Parts): Router {
   );
 
   router.delete('/editions/:editionId/sponsors/:sponsorId/logo', async (request, response) => {
-    const { editionId } = await requireOrganizer(pool, request);
+    const { editionId } = requireOrganizer(request);
     const sponsorId = idParam(request, 'sponsorId');
     await edit(editionId, (db) => deleteLogo(db, editionId, sponsorId));
     response.status(204).end();

@@ -1,5 +1,5 @@
 import type { HiddenPerson } from '@wellmet/contract/suggestions';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, type Db } from '../db/query.ts';
 import type { Member } from '../memberships/queries.ts';
 import { SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
 
@@ -14,15 +14,6 @@ export function listHidden(db: Db, viewer: Member): Promise<HiddenPerson[]> {
      ORDER BY seen.name, seen.id`,
     [viewer.userId, viewer.editionId],
   );
-}
-
-export async function isHidden(db: Db, viewer: Member, otherId: string): Promise<boolean> {
-  const row = await firstRow(
-    db,
-    'SELECT FROM hidden_suggestions WHERE user_id = $1 AND edition_id = $2 AND other_id = $3',
-    [viewer.userId, viewer.editionId, otherId],
-  );
-  return row !== undefined;
 }
 
 export async function hide(db: Db, viewer: Member, otherId: string, note: string): Promise<void> {

@@ -18,7 +18,7 @@ export function suggestionRoutes({ pool, live }: Parts): Router {
   const router = Router();
 
   router.get('/editions/:editionId/suggestions', async (request, response) => {
-    const viewer = await requireMember(pool, request);
+    const viewer = requireMember(request);
     const { cursor, ...filters } = suggestionQuery.parse(request.query);
     const ranked = await suggest(pool, viewer, filters, readCursor(cursor, sortKey));
     response.json(
@@ -31,11 +31,11 @@ export function suggestionRoutes({ pool, live }: Parts): Router {
   });
 
   router.get('/editions/:editionId/hidden', async (request, response) => {
-    response.json({ items: await listHidden(pool, await requireMember(pool, request)) });
+    response.json({ items: await listHidden(pool, requireMember(request)) });
   });
 
   router.put('/editions/:editionId/hidden/:userId', async (request, response) => {
-    const viewer = await requireMember(pool, request);
+    const viewer = requireMember(request);
     const { note } = hideRequest.parse(request.body ?? {});
     const person = orNotFound(await findInDirectory(pool, viewer, idParam(request, 'userId')));
     await hide(pool, viewer, person.id, note ?? '');
@@ -44,7 +44,7 @@ export function suggestionRoutes({ pool, live }: Parts): Router {
   });
 
   router.delete('/editions/:editionId/hidden/:userId', async (request, response) => {
-    const viewer = await requireMember(pool, request);
+    const viewer = requireMember(request);
     await unhide(pool, viewer, idParam(request, 'userId'));
     live.tellUsers([viewer.userId], 'hidden', 'suggestions');
     response.status(204).end();

@@ -1,4 +1,4 @@
-import { aWorkbook } from '@wellmet/dev/bench/imports-workbook';
+import { aWorkbook } from '@wellmet/dev/workbook';
 import { anEdition } from '@wellmet/test/builders/editions';
 import { agendaFrom, importAgenda, lines, refusalOf } from '@wellmet/test/builders/imports';
 import { expect, test } from 'vitest';

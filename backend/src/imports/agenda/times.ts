@@ -28,7 +28,7 @@ const LONGEST_TIME = 120;
 export const HALF_DAY_MINUTES = 12 * 60;
 
 function offsetOf({ utc, sign, hours, minutes = '0' }: Record<string, string>): number | undefined {
-  if (sign) return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
+  if (sign) return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
   return utc ? 0 : undefined;
 }
 

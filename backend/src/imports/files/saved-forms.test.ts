@@ -1,4 +1,4 @@
-import { aWorkbook } from '@wellmet/dev/bench/imports-workbook';
+import { aWorkbook } from '@wellmet/dev/workbook';
 import { attendeesFrom, lines } from '@wellmet/test/builders/imports';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
