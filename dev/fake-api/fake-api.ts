@@ -50,6 +50,7 @@ export function createFakeApi(data: FakeData): FakeApi {
         query: url.searchParams,
         body,
       });
+      if (result === undefined) return new Response(null, { status: 204 });
       return result instanceof Response ? result : new Response(JSON.stringify(result));
     }
     api.strayCalls.push(call);

@@ -32,7 +32,7 @@ export const networkingRoutes: FakeRoutes = {
   }),
   'GET /editions/:editionId/people/:userId': ({ data, params }) => {
     const found = withReasons(data).find(({ person }) => person.id === params.userId);
-    return found ? { ...found, hidden: false } : refusal('not-found');
+    return found ?? refusal('not-found');
   },
   'GET /editions/:editionId/hidden': () => ({ items: [] }),
   'GET /blocks': () => ({ items: [] }),

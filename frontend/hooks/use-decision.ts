@@ -1,6 +1,6 @@
 import type { Verdict } from '@wellmet/contract/check-in';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { messageOf } from '@/store/api/failure';
 import type { Decision } from '@/store/check-in/scanning';
 import { showToast } from '@/store/toast';
@@ -24,15 +24,20 @@ interface LatestDecision {
 export function useDecision(): LatestDecision {
   const dispatch = useAppDispatch();
   const [shown, setShown] = useState<LatestDecision['shown']>('ready');
+  const latestTurn = useRef(0);
 
   async function show(checkIn: AppThunk<Promise<Decision>>): Promise<void> {
+    latestTurn.current += 1;
+    const turn = latestTurn.current;
     setShown('checking');
     try {
       const decision = await dispatch(checkIn);
+      // A slow answer must not replace the verdict of the person who is at the door by now.
+      if (turn !== latestTurn.current) return;
       setShown(decision);
       void notificationAsync(HAPTICS[decision.result.verdict]);
     } catch (error) {
-      setShown('ready');
+      if (turn === latestTurn.current) setShown('ready');
       dispatch(showToast({ message: messageOf(error) }));
     }
   }

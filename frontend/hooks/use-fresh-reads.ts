@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const OUT_OF_VIEW_MS = 2500;
+export const OUT_OF_VIEW_MS = 2500;
 
 /**
  * The camera reports a code many times a second. This passes each code on once, and again only

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import type { Files } from '@/services/files';
 import type { ApiFailure } from '@/store/api/failure';
 import { importsApi, type ImportSource } from '@/store/api/imports';
+import { through } from '@/store/api/through';
 import { sync } from '@/store/sync/sync';
 import { useOpenEdition } from './use-open-edition';
 import { useServices } from './use-services';
@@ -56,10 +57,9 @@ export function useImport(kind: ImportKind): ImportFlow {
   function send(source: ImportSource, purpose: ImportFlow['work']): Promise<ImportReport> {
     setWork(purpose);
     const call = { ...source, editionId, kind, preview: purpose === 'reading' };
-    // Untracked, so that thousands of rows stay out of the store.
-    return dispatch(importsApi.endpoints.importFile.initiate(call, { track: false }))
-      .unwrap()
-      .finally(() => setWork(undefined));
+    return dispatch(through(importsApi.endpoints.importFile)(call)).finally(() =>
+      setWork(undefined),
+    );
   }
 
   async function read(source?: ImportSource): Promise<void> {

@@ -14,7 +14,7 @@ export interface NameDraft {
   submit: (onValid: (name: string) => void) => void;
 }
 
-/** The name being typed for a room, track or topic, which none of its siblings may have. */
+/** The name being typed for a room, track, topic or channel, which none of its siblings may have. */
 export function useNameDraft(item: Named, siblings: Named[], maxLength: number): NameDraft {
   const { t } = useTranslation();
   const [value, onChangeText] = useState(item.name);

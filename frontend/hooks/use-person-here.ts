@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { PersonInEdition } from '@wellmet/contract/people';
+import type { Suggestion } from '@wellmet/contract/suggestions';
 import { asFailure } from '@/store/api/failure';
 import { peopleApi } from '@/store/api/people';
 import { selectOpenEditionId } from '@/store/choices';
@@ -7,7 +7,7 @@ import { useAppSelector } from './use-store';
 
 interface PersonHere {
   /** How they stand at the open edition right now. Absent offline and until it is known. */
-  here?: PersonInEdition;
+  here?: Suggestion;
   /** The server does not show them at this edition. */
   isUnavailable: boolean;
 }

@@ -62,6 +62,7 @@ const RootStack = createNativeStackNavigator({
       if: useIsOrganizing,
       screens: {
         ...programmeScreens.organizing,
+        ...announcementScreens.organizing,
         ...doorScreens.organizing,
         ...chatScreens.organizing,
         ...importScreens.organizing,

@@ -26,7 +26,8 @@ function filesOf(key: string): { saved: File; draft: File } {
 // halfway leaves either the old value or, once that is deleted, a whole draft.
 const fileStorage: KeyValueStorage = {
   async getItem(key) {
-    const file = Object.values(filesOf(key)).find(({ exists }) => exists);
+    const { saved, draft } = filesOf(key);
+    const file = [saved, draft].find(({ exists }) => exists);
     return file ? file.text() : null;
   },
   async setItem(key, value) {

@@ -2,7 +2,7 @@ import type { CodeGuess } from '@wellmet/contract/accounts';
 import { t } from 'i18next';
 import { accountsApi } from './api/accounts';
 import { asFailure } from './api/failure';
-import { through } from './outbox/write';
+import { through } from './api/through';
 import { savedMe } from './saved/accounts';
 import { accountDeleted, selectMyId, selectToken, signedIn, signedOut } from './sign-in';
 import { showToast } from './toast';

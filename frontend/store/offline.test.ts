@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { refusal } from '@wellmet/dev/fake-api/refusal';
-import { expectNoText, expectText, tap } from '@wellmet/test/app/actions';
+import { expectNoText, expectText, pullToRefresh, tap } from '@wellmet/test/app/actions';
 import { aFakeContact } from '@wellmet/test/app/fake-data';
 import { moveAppTo } from '@wellmet/test/app/hardware';
 import { aPhoneOf, aPhoneOnFakeApi } from '@wellmet/test/app/phone';
@@ -98,4 +98,16 @@ test('what has not changed is not downloaded again', async () => {
 
   await waitFor(() => expect(statuses).toContain(304));
   expect(statuses.filter((status) => status === 200)).toHaveLength(1);
+});
+
+test('an answer that is cut off after its headers erases nothing', async () => {
+  const phone = await aSyncedPhone();
+  const cutOff = jest.fn(() => new Response(''));
+  phone.api.routes['GET /contacts'] = cutOff;
+
+  await tap('Contacts');
+  await pullToRefresh();
+
+  expect(cutOff).toHaveBeenCalled();
+  await expectText('1 person');
 });

@@ -47,6 +47,9 @@ export type Tone = keyof typeof tones;
 export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export type Space = keyof typeof spacing;
 
+/** The half steps, for the insides of the kit's own small parts. */
+export const halfSteps = { line: 2, tag: 6, bubble: 10, card: 14 } as const;
+
 export const radii = { tight: 4, tag: 10, button: 14, card: 16, sheet: 24, pill: 999 } as const;
 
 export const sizes = {
@@ -74,6 +77,14 @@ export const fonts = {
   regular: 'PlusJakartaSans-Regular',
   semibold: 'PlusJakartaSans-SemiBold',
   extrabold: 'PlusJakartaSans-ExtraBold',
+} as const;
+
+/** How far text follows the phone's size setting. */
+export const textScales = {
+  /** Every layout holds up to this. */
+  most: 2,
+  /** For text that stays in view, which has to leave the screen room for its content. */
+  fixed: 1.3,
 } as const;
 
 export const typography = {

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { waitFor } from '@testing-library/react-native';
 import { BADGE_HASH_LENGTH } from '@wellmet/contract/check-in-roster';
+import { OUT_OF_VIEW_MS } from '@/hooks/use-fresh-reads';
 import { expectText, holdUpCode, switchToOrganizerSide, tap } from './actions.ts';
 import { aFakeEdition } from './fake-data.ts';
 import { aPhoneOf, aPhoneOnFakeApi } from './phone.tsx';
@@ -22,7 +23,7 @@ export const aDoorPhone = ({ organizer }) => openCheckIn(aPhoneOf(organizer));
 
 /** Holds a code up after it has been out of the camera's view for a while. */
 export async function presentAgain(text: string) {
-  await new Promise((resolve) => setTimeout(resolve, 2600));
+  await new Promise((resolve) => setTimeout(resolve, OUT_OF_VIEW_MS + 100));
   await holdUpCode(text);
 }
 

@@ -5,7 +5,7 @@ import { createFakePush } from '@wellmet/dev/app/stand-ins/push';
 import { App } from '@/app';
 import { openPhoneSocket } from '@/services/socket';
 import { serverUrl } from '../builders/accounts.ts';
-import { tap } from './actions.ts';
+import { control, tap } from './actions.ts';
 import { someFakeData } from './fake-data.ts';
 import { aFakeSocket } from './fake-socket.ts';
 import { aBrightness, aFileSystem, aScanner, datePicker } from './hardware.tsx';
@@ -65,7 +65,7 @@ function aPhone(link: { serverUrl: string; fetch; openSocket }, account?: Accoun
     async open(edition: { name: string } = { name: 'Freight Forum' }) {
       await launch();
       await tap(new RegExp(edition.name));
-      await screen.findByRole('tab', { name: 'People' });
+      await control('People');
     },
     goOffline: () => setNetwork(false),
     goOnline: () => setNetwork(true),

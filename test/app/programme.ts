@@ -3,17 +3,6 @@ import { anAttendee, type TestEdition } from '../builders/editions.ts';
 import { switchToOrganizerSide, tap, type } from './actions.ts';
 import { aPhoneOf } from './phone.tsx';
 
-const realNow = Date.now;
-
-/** Sets the phone's clock for one test. It keeps running from there. */
-export function setClock(instant: string) {
-  const offset = Date.parse(instant) - realNow();
-  Date.now = () => realNow() + offset;
-}
-
-beforeEach(() => setClock('2027-01-15T12:00:00Z'));
-afterEach(() => void (Date.now = realNow));
-
 /** Times in UTC, which is also Lisbon's time on the builders' edition's days, 9 to 11 March. */
 export function during(start: string, end: string, day = '09') {
   return { startsAt: `2027-03-${day}T${start}:00.000Z`, endsAt: `2027-03-${day}T${end}:00.000Z` };

@@ -5,6 +5,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { SearchField } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/layout';
 import type { AgendaFilter } from '@/hooks/use-agenda-filter';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { formatDate } from '@/locales/dates';
 import { spacing } from '@/styles/tokens';
 
@@ -12,6 +13,8 @@ import { spacing } from '@/styles/tokens';
 export function DaysAndSearch({ filter }: { filter: AgendaFilter }): ReactNode {
   const { t } = useTranslation();
   const { days, day, query, setDay, setQuery } = filter;
+
+  useAndroidBack(query !== undefined, () => setQuery(undefined));
 
   if (query !== undefined) {
     return (

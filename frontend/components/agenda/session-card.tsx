@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { joinFacts } from '@/locales/phrases';
 import type { Slot } from '@/store/selectors/timetable';
-import { colors, radii, spacing } from '@/styles/tokens';
+import { colors, halfSteps, radii, spacing } from '@/styles/tokens';
 
 interface Props {
   slot: Slot;
@@ -69,7 +69,7 @@ export function SessionCard({ slot, onPress, action, children }: Props): ReactNo
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, padding: 0 },
-  body: { flex: 1, flexDirection: 'row', gap: spacing.md - 2, padding: spacing.md },
+  body: { flex: 1, flexDirection: 'row', gap: halfSteps.bubble, padding: spacing.md },
   time: { fontVariant: ['tabular-nums'] },
   stripe: { width: spacing.xs, borderRadius: radii.pill },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/layout';
 import { Mark } from '@/components/ui/mark';
 import { Text } from '@/components/ui/text';
-import { colors, sizes, spacing } from '@/styles/tokens';
+import { colors, sizes, spacing, textScales } from '@/styles/tokens';
 
 const HERO_SHARE = 0.46;
 const MARK_SHARE = 0.12;
@@ -41,7 +41,7 @@ export function WelcomeLayout({ title, text, children }: Props): ReactNode {
         ]}
       >
         <Mark width={height * MARK_SHARE} />
-        <Text preset="display" color="white" maxFontSizeMultiplier={1.3}>
+        <Text preset="display" color="white" maxFontSizeMultiplier={textScales.fixed}>
           {t('common.appName')}
         </Text>
         <Text color="mist" centered>

@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
-
-// On a narrower phone, or with larger text, the edition's name needs the room.
-const NARROWEST_WITH_TITLE = 375;
 
 export function BadgeButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTitle = width / fontScale >= NARROWEST_WITH_TITLE;
+  // On a narrow phone, the edition's name needs the room.
+  const hasTitle = !useIsNarrow();
 
   return (
     <Touchable aria-label={t('badge.title')} onPress={() => navigation.navigate('Badge')}>

@@ -1,25 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  channelDetails,
   MAX_CHANNEL_NAME_LENGTH,
   type Channel,
   type ChannelChanges,
 } from '@wellmet/contract/channels';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/forms/form-field';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
+import { useNameDraft } from '@/hooks/use-name-draft';
 import { useOpenEdition } from '@/hooks/use-open-edition';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectChannels } from '@/store/selectors/inbox';
 import { createChannel, editChannel } from '@/store/writes/channels';
 
-interface NameSheetProps {
+interface ChannelNameSheetProps {
   title: string;
   channel: Pick<Channel, 'id' | 'name'>;
   confirmTitle: string;
@@ -28,45 +26,35 @@ interface NameSheetProps {
   children?: ReactNode;
 }
 
-function NameSheet(props: NameSheetProps): ReactNode {
+function ChannelNameSheet(props: ChannelNameSheetProps): ReactNode {
   const { title, channel, confirmTitle, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
-  const takenNames = useAppSelector(selectChannels)
-    .filter(({ id }) => id !== channel.id)
-    .map(({ name }) => name.toLowerCase());
-  const withFreeName = channelDetails.refine(
-    ({ name }) => !takenNames.includes(name.toLowerCase()),
-    { path: ['name'], error: t('channels.nameTaken') },
-  );
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(withFreeName),
-    defaultValues: { name: channel.name },
-  });
-  const { isDirty } = useFormState({ control });
+  const draft = useNameDraft(channel, useAppSelector(selectChannels), MAX_CHANNEL_NAME_LENGTH);
 
-  const submit = handleSubmit(({ name }) => {
-    onClose();
-    if (name !== channel.name) onConfirm(name);
-  });
+  function submit(): void {
+    draft.submit((name) => {
+      onClose();
+      if (name !== channel.name) onConfirm(name);
+    });
+  }
 
   return (
     <Sheet
       title={title}
-      hasEdits={isDirty}
+      hasEdits={draft.isEdited}
       onClose={onClose}
       footer={<Button title={confirmTitle} onPress={submit} />}
     >
-      <FormField
-        control={control}
-        name="name"
+      <Field
+        {...draft.field}
         label={t('channels.name')}
         placeholder={t('channels.namePlaceholder')}
         limit={MAX_CHANNEL_NAME_LENGTH}
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       {/* Another action would close the sheet, and lose the name that is being typed. */}
-      {!isDirty && children}
+      {!draft.isEdited && children}
     </Sheet>
   );
 }
@@ -78,7 +66,7 @@ export function NewChannelSheet({ onClose }: { onClose: () => void }): ReactNode
   const [id] = useState(() => randomUUID());
 
   return (
-    <NameSheet
+    <ChannelNameSheet
       title={t('channels.new')}
       channel={{ id, name: '' }}
       confirmTitle={t('channels.create')}
@@ -100,7 +88,7 @@ export function EditChannelSheet(props: { channel: Channel; onClose: () => void 
   }
 
   return (
-    <NameSheet
+    <ChannelNameSheet
       title={t('channels.edit')}
       channel={channel}
       confirmTitle={t('common.save')}
@@ -116,6 +104,6 @@ export function EditChannelSheet(props: { channel: Channel; onClose: () => void 
           onPress={() => edit({ archived: !archived })}
         />
       </RowCard>
-    </NameSheet>
+    </ChannelNameSheet>
   );
 }

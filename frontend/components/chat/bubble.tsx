@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, radii, spacing, type ColorName } from '@/styles/tokens';
+import { colors, halfSteps, radii, type ColorName } from '@/styles/tokens';
 
 const LOOKS = {
   mine: { ground: 'teal', text: 'white' },
@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
   frameAtEnd: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: {
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg - 2,
-    paddingVertical: spacing.md - 2,
+    paddingHorizontal: halfSteps.card,
+    paddingVertical: halfSteps.bubble,
     borderRadius: radii.card,
   },
   mine: { borderBottomRightRadius: radii.tight },

@@ -8,15 +8,13 @@ import { ErrorText } from '@/components/ui/error-text';
 import { BareInput } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { NearLimitCounter } from '@/components/ui/near-limit-counter';
 import { Touchable } from '@/components/ui/touchable';
 import { useAutosave } from '@/hooks/use-autosave';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { saveDraft, selectDraft } from '@/store/chat/drafts';
 import { sendMessage } from '@/store/writes/chat';
 import { colors, opacities, radii, sizes, spacing } from '@/styles/tokens';
-
-const COUNTER_SHOWN_FROM = MAX_MESSAGE_LENGTH - 200;
 
 export function Composer({ thread: { id, type } }: { thread: Thread }): ReactNode {
   const { t } = useTranslation();
@@ -44,11 +42,7 @@ export function Composer({ thread: { id, type } }: { thread: Thread }): ReactNod
   return (
     <>
       {text.trim() !== '' && <ErrorText message={body.error?.issues[0]?.message} />}
-      {text.length >= COUNTER_SHOWN_FROM && (
-        <Text preset="caption" color="muted">
-          {t('common.counter', { used: text.length, limit: MAX_MESSAGE_LENGTH })}
-        </Text>
-      )}
+      <NearLimitCounter used={text.length} limit={MAX_MESSAGE_LENGTH} />
       <Row style={styles.row}>
         <BareInput
           multiline

@@ -2,7 +2,7 @@ import type { NewMessage } from '@wellmet/contract/chat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/hooks/use-store';
-import { writeRetried, type OutboxItem } from '@/store/outbox/slice';
+import { writesRetried, type OutboxItem } from '@/store/outbox/slice';
 import { Bubble } from './bubble';
 
 export function UnsentMessage({ item }: { item: OutboxItem<NewMessage> }): ReactNode {
@@ -20,7 +20,7 @@ export function UnsentMessage({ item }: { item: OutboxItem<NewMessage> }): React
       side="mine"
       text={body}
       caption={{ text: t('chat.failed'), icon: 'alert-circle', color: 'red' }}
-      onPress={() => dispatch(writeRetried(item.id))}
+      onPress={() => dispatch(writesRetried([item.id]))}
     />
   );
 }

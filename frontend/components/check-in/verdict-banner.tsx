@@ -1,5 +1,6 @@
 import type { Verdict } from '@wellmet/contract/check-in';
 import { formatDistance } from 'date-fns/formatDistance';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -59,7 +60,8 @@ export function VerdictBanner({ decision, onDone }: Props): ReactNode {
   }
 
   function admit(): void {
-    dispatch(recordScan.queue(doorScan));
+    // A scan of its own, since the one that was refused may yet be undone.
+    dispatch(recordScan.queue({ ...doorScan, scan: { ...doorScan.scan, id: randomUUID() } }));
     dispatch(showToast({ message: t('checkIn.admitted') }));
     onDone();
   }

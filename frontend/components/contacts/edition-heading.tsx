@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { datesAndCityOf } from '@/locales/phrases';
-import { colors, radii, spacing } from '@/styles/tokens';
+import { colors, halfSteps, radii, spacing } from '@/styles/tokens';
 
 interface Props {
   edition: EditionSummary;
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   stripe: {
     alignSelf: 'stretch',
     width: spacing.xs,
-    marginVertical: 2,
+    marginVertical: halfSteps.line,
     borderRadius: radii.pill,
     backgroundColor: colors.coral,
   },

@@ -7,13 +7,12 @@ import { BareInput } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Divider, Row } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/list-row';
+import { NearLimitCounter } from '@/components/ui/near-limit-counter';
 import { SectionLabel, Text } from '@/components/ui/text';
 import { useAutosave } from '@/hooks/use-autosave';
 import { useAppDispatch } from '@/hooks/use-store';
 import { annotateContact } from '@/store/writes/contacts';
 import { sizes, spacing } from '@/styles/tokens';
-
-const COUNTER_FROM = MAX_CONTACT_NOTE_LENGTH * 0.9;
 
 export function NoteCard({ contact }: { contact: Contact }): ReactNode {
   const { person } = contact;
@@ -44,11 +43,7 @@ export function NoteCard({ contact }: { contact: Contact }): ReactNode {
         scrollEnabled={false}
         style={styles.note}
       />
-      {text.length >= COUNTER_FROM && (
-        <Text preset="caption" color="muted">
-          {t('common.counter', { used: text.length, limit: MAX_CONTACT_NOTE_LENGTH })}
-        </Text>
-      )}
+      <NearLimitCounter used={text.length} limit={MAX_CONTACT_NOTE_LENGTH} />
       <Divider />
       <SwitchRow
         title={t('contacts.followUp')}

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { WaitingEdit } from '@/components/manage/waiting-edit';
 import { List } from '@/components/shell/list';
 import { PageHeader } from '@/components/shell/page-header';
 import { Screen } from '@/components/shell/screen';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { Named } from '@/hooks/use-name-draft';
 import type { Source } from '@/hooks/use-saved-copy';
 import type { ItemWrites } from '@/store/writes/item-writes';
+import { WaitingEdit } from './waiting-edit';
 
 interface Props<Item> {
   title: string;

@@ -1,7 +1,6 @@
 import { LOGO_LONGEST_SIDE, type Sponsor } from '@wellmet/contract/sponsors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WaitingEdit } from '@/components/manage/waiting-edit';
 import { WaitingTag } from '@/components/shell/waiting-tag';
 import { SponsorLogo } from '@/components/sponsors/sponsor-logo';
 import { Button } from '@/components/ui/button';
@@ -15,6 +14,7 @@ import { useTask } from '@/hooks/use-task';
 import { sponsorsApi } from '@/store/api/sponsors';
 import { savedSponsors } from '@/store/saved/sponsors';
 import { removeLogo, sponsorWrites } from '@/store/writes/sponsors';
+import { WaitingEdit } from './waiting-edit';
 
 /** A logo is uploaded as soon as it is picked, so the server has to have the sponsor first. */
 export function LogoPicker({ sponsor }: { sponsor: Sponsor }): ReactNode {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteSheet, type Deletion } from '@/components/manage/delete-button';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { useNameDraft, type Named } from '@/hooks/use-name-draft';
+import { DeleteSheet, type Deletion } from './delete-button';
 
 interface Props<Item> {
   title: string;

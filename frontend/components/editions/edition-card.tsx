@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useEnterEdition } from '@/hooks/use-enter-edition';
 import { formatDate } from '@/locales/dates';
 import { datesAndCityOf, joinFacts } from '@/locales/phrases';
-import { colors, radii, sizes, spacing } from '@/styles/tokens';
+import { colors, halfSteps, radii, sizes, spacing } from '@/styles/tokens';
 import { EditionPoster } from './edition-poster';
 
 interface Props {
@@ -59,7 +59,7 @@ export function EditionCard({ edition, isHappening }: Props): ReactNode {
 const styles = StyleSheet.create({
   leaf: {
     minWidth: sizes.control + spacing.xs,
-    padding: spacing.sm - 2,
+    padding: halfSteps.tag,
     borderRadius: radii.tag,
     backgroundColor: colors.mint,
   },

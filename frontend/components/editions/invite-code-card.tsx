@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/layout';
 import { SectionLabel, Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
 import { useTask } from '@/hooks/use-task';
-import { colors, radii, spacing } from '@/styles/tokens';
+import { colors, radii, spacing, textScales } from '@/styles/tokens';
 
 interface Props {
   edition: Edition;
@@ -29,7 +29,7 @@ export function InviteCodeCard({ edition: { name, inviteCode = '' }, children }:
         preset="code"
         color="teal"
         selectable
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={textScales.fixed}
         aria-label={[...inviteCode].join(' ')}
         style={styles.code}
       >

@@ -5,17 +5,18 @@ import { WaitingTag } from '@/components/shell/waiting-tag';
 import { ListRow } from '@/components/ui/list-row';
 import { ConfirmSheet } from '@/components/ui/sheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { isSoleOrganizer } from '@/store/selectors/editions';
 import { leaveEdition } from '@/store/writes/editions';
 
 export function LeaveEditionRow({ edition }: { edition: Edition }): ReactNode {
-  const { id, name, role, organizers } = edition;
+  const { id, name } = edition;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isWaiting = useAppSelector(leaveEdition.selectWaiting).some(
     ({ editionId }) => editionId === id,
   );
   const [isAsking, setIsAsking] = useState(false);
-  const isLastOrganizer = role === 'organizer' && organizers.length === 1;
+  const isLastOrganizer = isSoleOrganizer(edition);
 
   function leave(): void {
     setIsAsking(false);

@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/use-services';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useTask } from '@/hooks/use-task';
 import { exportsApi } from '@/store/api/exports';
+import { through } from '@/store/api/through';
 import { exportFile } from './export-file';
 
 const ICONS: Record<ExportKind, IconName> = {
@@ -31,8 +32,7 @@ function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   const sharing = useTask(async () => {
     const wanted = { editionId: edition.id, kind: chosen };
-    const fetching = exportsApi.endpoints.exportRows.initiate(wanted, { track: false });
-    const { items } = await dispatch(fetching).unwrap();
+    const { items } = await dispatch(through(exportsApi.endpoints.exportRows)(wanted));
     await files.shareFile(exportFile(chosen, edition, items));
     onClose();
   });

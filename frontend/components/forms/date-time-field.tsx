@@ -13,7 +13,6 @@ interface Props {
   /** Wall-clock text: `YYYY-MM-DD` or `HH:mm`. */
   value: string;
   onChange: (value: string) => void;
-  hint?: string;
   error?: string;
 }
 

@@ -68,6 +68,7 @@ export function ReportList({ stage, report, children }: Props): ReactNode {
   const rows = shown?.rows ?? [];
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       data={rows}
       renderItem={({ item, index }) => (
         <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>

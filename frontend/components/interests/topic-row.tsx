@@ -24,6 +24,7 @@ export function TopicRow({ topic, side, onChange }: Props): ReactNode {
         {topic}
       </Text>
       <PillSwitch
+        snug
         options={SIDES.map((value) => ({
           value,
           title: t(`interests.side.${value}`),

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WaitingEdit } from '@/components/edition-editor/waiting-edit';
 import { RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useAppSelector } from '@/hooks/use-store';
 import { savedAgenda } from '@/store/saved/agenda';
 import { sessionWrites } from '@/store/writes/agenda';
-import { WaitingEdit } from './waiting-edit';
 
 /** Opens a restricted session's list, as soon as the server has the session. */
 export function AccessListLink({ sessionId }: { sessionId: string }): ReactNode {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DaysAndSearch } from '@/components/agenda/days-and-search';
 import { SessionCard } from '@/components/agenda/session-card';
 import { SessionList } from '@/components/agenda/session-list';
+import { WaitingEdit } from '@/components/edition-editor/waiting-edit';
 import { PageHeader } from '@/components/shell/page-header';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -16,7 +17,6 @@ import { savedAgenda } from '@/store/saved/agenda';
 import { selectEditedTimetable } from '@/store/selectors/manage';
 import { filterSlots, type Slot } from '@/store/selectors/timetable';
 import { sessionWrites } from '@/store/writes/agenda';
-import { WaitingEdit } from './waiting-edit';
 
 function EditableRow({ slot }: { slot: Slot }): ReactNode {
   const navigation = useNavigation();

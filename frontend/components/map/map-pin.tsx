@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, radii, shadows, sizes, spacing, tones } from '@/styles/tokens';
+import { colors, radii, shadows, sizes, spacing, textScales, tones } from '@/styles/tokens';
 
 const DOT = 18;
 const EDGE = 0.15;
@@ -32,7 +32,12 @@ export function MapPin({ room: { name, mapX, mapY }, isChosen, onPress, style }:
       <View style={[styles.dot, fill]} />
       {name !== '' && (
         <View style={[styles.label, fill, { transform: [{ translateX: `${lean * 100}%` }] }]}>
-          <Text preset="tab" color={text} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text
+            preset="tab"
+            color={text}
+            numberOfLines={1}
+            maxFontSizeMultiplier={textScales.fixed}
+          >
             {name}
           </Text>
         </View>

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { colors, radii, spacing, tones } from '@/styles/tokens';
+import { colors, halfSteps, radii, spacing, tones } from '@/styles/tokens';
 
 const LINK_ICONS = { complement: 'swap-horizontal', shared: 'reorder-two' } as const;
 
@@ -61,5 +61,10 @@ export function ReasonCard({ reason, name }: { reason: Reason; name: string }): 
 }
 
 const styles = StyleSheet.create({
-  declaration: { alignSelf: 'stretch', gap: 2, padding: spacing.md, borderRadius: radii.tag },
+  declaration: {
+    alignSelf: 'stretch',
+    gap: halfSteps.line,
+    padding: spacing.md,
+    borderRadius: radii.tag,
+  },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LinkButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Tag } from '@/components/ui/tag';
-import { spacing } from '@/styles/tokens';
+import { halfSteps, spacing } from '@/styles/tokens';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -39,6 +39,6 @@ export function ReasonTags({ reasons }: { reasons: Reason[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tags: { gap: spacing.sm - 2 },
+  tags: { gap: halfSteps.tag },
   more: { marginVertical: -spacing.sm },
 });

@@ -20,11 +20,9 @@ const VARIANTS = {
   'remove-member': 'quietDanger',
 } as const;
 
-function actionsFor({ message, reported }: Report): ReportAction[] {
-  const actions: ReportAction[] = ['dismiss'];
-  if (message && !message.removed) actions.push('remove-message');
-  if (reported.isMember) actions.push('remove-member');
-  return actions;
+function actionsFor({ message }: Report): ReportAction[] {
+  const hasMessage = message !== null && !message.removed;
+  return hasMessage ? ['dismiss', 'remove-message', 'remove-member'] : ['dismiss', 'remove-member'];
 }
 
 function ReportedMessage({ message }: { message: NonNullable<Report['message']> }): ReactNode {

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,9 +12,8 @@ import { NotLoaded } from './not-loaded';
 type ListSource = Source & Partial<Pick<PagedList<unknown>, 'hasMore' | 'loadMore'>>;
 
 interface Props<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
   source: ListSource;
-  empty: ReactElement;
+  empty: ReactElement | null;
   /** Puts a gap between the items, for a list of separate cards. */
   spaced?: boolean;
   /** Names the search or filter that is shown. When it changes, the list starts from its top. */

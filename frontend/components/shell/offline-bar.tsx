@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { BAR_TEXT_SCALE } from '@/components/ui/top-bar';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppSelector } from '@/hooks/use-store';
 import { joinFacts } from '@/locales/phrases';
 import { selectUnsent } from '@/store/outbox/slice';
 import { selectIsOffline } from '@/store/reachability';
-import { colors, spacing, tones } from '@/styles/tokens';
+import { colors, spacing, textScales, tones } from '@/styles/tokens';
 import { UnsentSheet } from './unsent-sheet';
 
 /** Shows while the server is out of reach or something was refused, and opens what is unsent. */
@@ -41,12 +40,12 @@ export function OfflineBar(): ReactNode {
             color={color}
           />
           {isOffline && (
-            <Text preset="captionStrong" color={color} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text preset="captionStrong" color={color} maxFontSizeMultiplier={textScales.fixed}>
               {t('shell.offline')}
             </Text>
           )}
           {counts !== '' && (
-            <Text preset="caption" color={color} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text preset="caption" color={color} maxFontSizeMultiplier={textScales.fixed}>
               {counts}
             </Text>
           )}

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FooterBar } from '@/components/ui/footer-bar';
-import { ConfirmSheet } from '@/components/ui/sheet';
 import type { DiscardGuard } from '@/hooks/use-discard-guard';
 import { spacing } from '@/styles/tokens';
+import { DiscardQuestion } from './discard-question';
 import { Screen, type ScreenProps } from './screen';
 
 interface PageProps {
@@ -48,20 +47,6 @@ export function ScrollScreen({ footer, guard, children, ...screen }: Props): Rea
       )}
       {guard && <DiscardQuestion guard={guard} />}
     </Screen>
-  );
-}
-
-export function DiscardQuestion({ guard }: { guard: DiscardGuard }): ReactNode {
-  const { t } = useTranslation();
-  if (!guard.isAsking) return null;
-  return (
-    <ConfirmSheet
-      title={t('common.discard.title')}
-      text={t('common.discard.text')}
-      confirm={{ title: t('common.discard.confirm'), onPress: guard.discard }}
-      cancelTitle={t('common.discard.cancel')}
-      onClose={guard.stay}
-    />
   );
 }
 

@@ -11,7 +11,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { writeOfKind } from '@/store/features';
-import { selectUnsent, writeDiscarded, writeRetried, type OutboxItem } from '@/store/outbox/slice';
+import { selectUnsent, writeDiscarded, writesRetried, type OutboxItem } from '@/store/outbox/slice';
 import { spacing } from '@/styles/tokens';
 import { WaitingTag } from './waiting-tag';
 
@@ -35,7 +35,7 @@ function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
             <Button
               grow
               title={t('common.tryAgain')}
-              onPress={() => dispatch(writeRetried(item.id))}
+              onPress={() => dispatch(writesRetried([item.id]))}
             />
             <Button
               grow
@@ -54,12 +54,25 @@ function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
 
 export function UnsentSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const unsent = useAppSelector(selectUnsent);
   const failed = unsent.filter(({ failure }) => failure);
   const waiting = unsent.filter(({ failure }) => !failure);
 
+  const retryAll = failed.length > 1 && (
+    <Button
+      title={t('shell.retryAll')}
+      onPress={() => dispatch(writesRetried(failed.map(({ id }) => id)))}
+    />
+  );
+
   return (
-    <SheetFrame tall={unsent.length > 0} title={t('shell.unsentTitle')} onClose={onClose}>
+    <SheetFrame
+      footer={retryAll}
+      tall={unsent.length > 0}
+      title={t('shell.unsentTitle')}
+      onClose={onClose}
+    >
       {unsent.length > 0 ? (
         <FlashList
           data={[...failed, ...waiting]}

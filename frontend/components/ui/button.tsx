@@ -8,7 +8,6 @@ import { Touchable, type TouchableProps } from './touchable';
 const VARIANTS = {
   primary: { ground: 'teal', border: 'teal', text: 'white' },
   secondary: { ground: 'white', border: 'teal', text: 'teal' },
-  accent: { ground: 'coral', border: 'coral', text: 'deep' },
   danger: { ground: 'red', border: 'red', text: 'white' },
   /** Stands where a button was, once there is nothing more to do. */
   settled: { ground: 'sand', border: 'sand', text: 'muted' },

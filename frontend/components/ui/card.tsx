@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
+import { colors, halfSteps, radii, shadows, sizes, spacing } from '@/styles/tokens';
 import { Divider } from './layout';
 
-const CARD_PADDING = spacing.lg - 2;
+const CARD_PADDING = halfSteps.card;
 
 export function Card({ teal, style, ...rest }: ViewProps & { teal?: boolean }): ReactNode {
   return <View style={[styles.card, teal && styles.teal, style]} {...rest} />;

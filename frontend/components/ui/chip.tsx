@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '@/styles/tokens';
+import { colors, halfSteps, radii, sizes, spacing } from '@/styles/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm - 2,
+    gap: halfSteps.tag,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: sizes.hairline,

@@ -1,13 +1,15 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '@/styles/tokens';
+import { colors, radii, sizes, spacing, textScales, typography } from '@/styles/tokens';
 import { IconButton } from './button';
 import { ErrorText } from './error-text';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
-import { MAX_TEXT_SCALE, Text } from './text';
+import { Text } from './text';
 import { Touchable } from './touchable';
+
+const FOCUS_DELAY_MS = 200;
 
 interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -19,7 +21,7 @@ export function BareInput({ style, ...rest }: InputProps): ReactNode {
     <TextInput
       placeholderTextColor={colors.muted}
       cursorColor={colors.teal}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={textScales.most}
       style={[styles.input, style]}
       {...rest}
     />
@@ -66,10 +68,21 @@ export interface FieldProps extends InputProps, LabelledProps {
 }
 
 export function Field(props: FieldProps): ReactNode {
-  const { label, hint, error, icon, limit, trailing, onFocus, onBlur, style, ...input } = props;
+  const { label, hint, error, icon, limit, trailing, onFocus, onBlur, style, ...rest } = props;
+  const { ref, autoFocus, ...input } = rest;
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const used = input.value?.length ?? 0;
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // Android shows no keyboard for a field that takes the focus before its sheet has opened.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <Labelled
@@ -81,6 +94,7 @@ export function Field(props: FieldProps): ReactNode {
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="muted" />}
         <BareInput
+          ref={inputRef}
           aria-label={label}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing, tones } from '@/styles/tokens';
+import { colors, halfSteps, radii, spacing, tones } from '@/styles/tokens';
 import { LinkButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -36,6 +36,6 @@ export function Notice({ icon, title, text, tone = 'mint', action }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start', padding: spacing.lg - 2, borderRadius: radii.card },
+  notice: { alignItems: 'flex-start', padding: halfSteps.card, borderRadius: radii.card },
   action: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

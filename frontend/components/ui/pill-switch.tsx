@@ -19,6 +19,8 @@ interface Props<Value> {
   onPress: (value: Value) => void;
   /** For many options on one line: they keep only the padding that is left over. */
   dense?: boolean;
+  /** Keeps it as wide as its options. On a phone, options that grow make it fill its line. */
+  snug?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,7 +37,7 @@ export function PillSwitch<Value extends string>(props: Props<Value>): ReactNode
             aria-label={label}
             aria-checked={isChosen}
             onPress={() => props.onPress(value)}
-            style={styles.option}
+            style={!props.snug && styles.option}
           >
             <View
               style={[

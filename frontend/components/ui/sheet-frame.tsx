@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
@@ -29,10 +30,18 @@ export interface SheetFrameProps {
 export function SheetFrame({ title, onClose, footer, tall, children }: SheetFrameProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A Modal would stay on top of a screen that opens over this one, as a notification's does.
+  const isFocused = useIsFocused();
 
   // The Modal itself does not animate: iOS cannot present anything while one is sliding away.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"

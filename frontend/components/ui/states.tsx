@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '@/styles/tokens';
+import { colors, halfSteps, radii, sizes, spacing } from '@/styles/tokens';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: -spacing.sm,
     bottom: -spacing.xs,
-    padding: spacing.lg - 2,
+    padding: halfSteps.card,
     borderRadius: radii.button,
     borderBottomRightRadius: radii.tight,
     backgroundColor: colors.coral,

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
+import { colors, halfSteps, radii, shadows, sizes, spacing, textScales } from '@/styles/tokens';
 import { Icon, type IconName } from './icon';
 import { CountBubble } from './tag';
 import { Text } from './text';
-import { BAR_TEXT_SCALE } from './top-bar';
 import { Touchable } from './touchable';
 
 export function TabBar({ children }: { children: ReactNode }): ReactNode {
@@ -32,7 +31,8 @@ export function Tab({ title, icon, isSelected, count, onPress }: TabProps): Reac
   const { t } = useTranslation();
   return (
     <Touchable
-      role="tab"
+      // VoiceOver has no trait for a tab, and would read it as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={count > 0 ? t('common.withNew', { title, count }) : title}
       aria-selected={isSelected}
       onPress={onPress}
@@ -51,7 +51,7 @@ export function Tab({ title, icon, isSelected, count, onPress }: TabProps): Reac
         color={isSelected ? 'white' : 'mist'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        maxFontSizeMultiplier={textScales.fixed}
       >
         {title}
       </Text>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.teal,
     boxShadow: shadows.floating,
   },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: halfSteps.line },
   iconPill: {
     width: sizes.control,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '@/styles/tokens';
+import { colors, halfSteps, radii, spacing, textScales, tones, type Tone } from '@/styles/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -32,7 +32,7 @@ export function CountBubble({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={styles.bubble} aria-hidden>
-      <Text preset="tab" color="deep" maxFontSizeMultiplier={1.3}>
+      <Text preset="tab" color="deep" maxFontSizeMultiplier={textScales.fixed}>
         {count > MAX_COUNT_SHOWN ? `${MAX_COUNT_SHOWN}+` : count}
       </Text>
     </View>
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm - 2,
+    gap: halfSteps.tag,
     paddingHorizontal: spacing.sm + 1,
     paddingVertical: spacing.xs + 1,
     borderRadius: radii.tag,
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs + 1,
-    paddingVertical: 2,
+    paddingVertical: halfSteps.line,
     borderRadius: radii.pill,
     backgroundColor: colors.coral,
   },

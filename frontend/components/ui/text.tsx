@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { colors, typography, type ColorName, type TextPreset } from '@/styles/tokens';
-
-/** Text follows the phone's size setting up to this factor, at which every layout still holds. */
-export const MAX_TEXT_SCALE = 2;
+import { colors, textScales, typography, type ColorName, type TextPreset } from '@/styles/tokens';
 
 interface Props extends TextProps {
   preset?: TextPreset;
@@ -20,7 +17,7 @@ export function Text({
 }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={textScales.most}
       style={[
         styles.wrapping,
         typography[preset],

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '@/styles/tokens';
+import { colors, sizes, spacing, textScales } from '@/styles/tokens';
 import { Row } from './layout';
 import { Text } from './text';
-
-/** Text in a bar grows less than the rest, to leave the screen room for its content. */
-export const BAR_TEXT_SCALE = 1.3;
 
 export function TopBar({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -29,7 +26,7 @@ interface TitleProps {
 }
 
 export function TopBarTitle({ title, subtitle, leading, suffix }: TitleProps): ReactNode {
-  const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE };
+  const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: textScales.fixed };
   return (
     <Row>
       {leading}

@@ -20,7 +20,6 @@ export const channels = {
   new: 'New channel',
   name: 'Channel name',
   namePlaceholder: 'Rides to the airport',
-  nameTaken: 'This event already has a channel with that name.',
   create: 'Create channel',
   unsentCreate: 'Create the channel {{name}}',
   edit: 'Edit channel',

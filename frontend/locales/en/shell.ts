@@ -17,6 +17,7 @@ export const shell = {
   failed: '{{count, number}} not sent',
   unsentHint: 'Lists what has not been sent',
   unsentTitle: 'Not sent yet',
+  retryAll: 'Try all again',
   nothingUnsent: 'Nothing is waiting',
   nothingUnsentText: 'What you do offline is kept on this phone and sent when you are back online.',
   startFailed: 'Wellmet could not read its data',

@@ -4,5 +4,6 @@ import { NewAnnouncementScreen } from '@/screens/announcements/new-announcement-
 
 export const announcementScreens = {
   anywhere: { Announcement: AnnouncementScreen },
-  inEdition: { Announcements: AnnouncementsScreen, NewAnnouncement: NewAnnouncementScreen },
+  inEdition: { Announcements: AnnouncementsScreen },
+  organizing: { NewAnnouncement: NewAnnouncementScreen },
 };

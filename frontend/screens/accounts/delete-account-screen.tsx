@@ -12,6 +12,7 @@ import { useTask } from '@/hooks/use-task';
 import { deleteAccount } from '@/store/account';
 import { editionOpened, sideChosen } from '@/store/choices';
 import { savedEditions } from '@/store/saved/editions';
+import { isSoleOrganizer } from '@/store/selectors/editions';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,9 +23,7 @@ export function DeleteAccountScreen(): ReactNode {
   const deleting = useTask(() => dispatch(deleteAccount()));
 
   const word = t('profile.deletion.word');
-  const organizedAlone = editions.filter(
-    ({ role, organizers }) => role === 'organizer' && organizers.length === 1,
-  );
+  const organizedAlone = editions.filter(isSoleOrganizer);
 
   function appointAnother(editionId: string): void {
     dispatch(editionOpened(editionId));

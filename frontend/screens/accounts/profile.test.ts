@@ -113,6 +113,6 @@ describe('deleting the account', () => {
 
     await tap('Delete account', 'Appoint another organizer');
 
-    expect(await screen.findByRole('tab', { name: 'Attendees', selected: true })).toBeOnTheScreen();
+    expect(await control('Attendees')).toBeSelected();
   });
 });

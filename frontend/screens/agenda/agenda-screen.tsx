@@ -96,5 +96,5 @@ export function AgendaScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scope: { flexGrow: 1 },
+  scope: { flexGrow: 1, flexBasis: '55%' },
 });

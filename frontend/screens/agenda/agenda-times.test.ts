@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { control, expectText } from '@wellmet/test/app/actions';
-import { during, openAgenda, setClock } from '@wellmet/test/app/programme';
+import { setClock, startEachTestInJanuary } from '@wellmet/test/app/clock';
+import { during, openAgenda } from '@wellmet/test/app/programme';
 import { anEdition } from '@wellmet/test/builders/editions';
 import { aSession } from '@wellmet/test/builders/programme';
+
+startEachTestInJanuary();
 
 test('with the clock in winter, a 09:00 session in Vienna in summer shows 09:00', async () => {
   setClock('2027-01-15T12:00:00Z');

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { control, expectNoText, expectText, tap, type } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { during, openAgenda } from '@wellmet/test/app/programme';
 import { anEdition } from '@wellmet/test/builders/editions';
 import { aRoom, aSession, aTrack } from '@wellmet/test/builders/programme';
+
+startEachTestInJanuary();
 
 async function aTwoDayEdition() {
   const edition = await anEdition();

@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, tap, type } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { aPhoneOnFakeApi } from '@wellmet/test/app/phone';
 import { during } from '@wellmet/test/app/programme';
 import { SessionCard } from '@/components/agenda/session-card';
+
+startEachTestInJanuary();
 
 jest.mock('@/components/agenda/session-card', () => ({
   SessionCard: jest.fn(jest.requireActual('@/components/agenda/session-card').SessionCard),

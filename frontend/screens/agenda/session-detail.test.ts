@@ -1,8 +1,11 @@
 import { expectNoText, expectText, tap } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { during, openAgenda } from '@wellmet/test/app/programme';
 import { allow, attendeeIdOf } from '@wellmet/test/builders/door';
 import { anEdition } from '@wellmet/test/builders/editions';
 import { aSession } from '@wellmet/test/builders/programme';
+
+startEachTestInJanuary();
 
 test('it shows the description and each speaker', async () => {
   const edition = await anEdition();

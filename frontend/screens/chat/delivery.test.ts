@@ -119,7 +119,13 @@ describe('a saved post, after a change made while the phone was offline,', () =>
     await expectText('Marta Costa');
   });
 
-  test('is gone if its sender blocked the reader, and comes back with an unblock', async () => {
+  test('is gone if its sender blocked the reader', async () => {
+    await changeWhileOffline(({ rita, marta }) => marta.put(`/blocks/${rita.id}`));
+
+    await expectNoText('Buy pallets');
+  });
+
+  test('comes back when its sender unblocks the reader', async () => {
     const { rita, marta } = await changeWhileOffline((pair) =>
       pair.marta.put(`/blocks/${pair.rita.id}`),
     );

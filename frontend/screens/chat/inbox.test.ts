@@ -37,7 +37,7 @@ test("the tab counts direct messages and joined channels' posts", async () => {
   expect(await control('Inbox, 2 new')).toBeOnTheScreen();
 });
 
-test('a thread read offline is read at once here, and on the server after reconnecting', async () => {
+async function aThreadReadOffline() {
   const { rita, marta, thread, phone } = await anOpenInbox();
   await say(marta, thread, 'Hello');
   await control('Inbox, 1 new');
@@ -45,9 +45,20 @@ test('a thread read offline is read at once here, and on the server after reconn
 
   await openThread('Marta Oliveira');
   await tap('Back');
+  return { rita, thread, phone };
+}
+
+test('a thread read offline shows as read at once', async () => {
+  await aThreadReadOffline();
 
   expect(screen.queryByLabelText(/unread/)).toBeNull();
+});
+
+test('a thread read offline is read on the server after reconnecting', async () => {
+  const { rita, thread, phone } = await aThreadReadOffline();
+
   await phone.goOnline();
+
   await waitFor(async () => expect((await threadAsSeenBy(rita, thread)).unread).toBe(0));
 });
 

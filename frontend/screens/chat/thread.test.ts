@@ -56,11 +56,24 @@ test('an hour offline spends no retries', async () => {
   expect(socket.sent).toEqual([]);
 });
 
-test('a refused message fails at once, and a tap sends it again', async () => {
-  const { socket, store } = await aPhoneInThread();
-  socket.answer = async () => ({ error: { code: 'not-connected', message: 'Not connected.' } });
+async function aRefusedMessage() {
+  const phone = await aPhoneInThread();
+  phone.socket.answer = async () => ({
+    error: { code: 'not-connected', message: 'Not connected.' },
+  });
   await write('On my way');
   await expectText('Failed – tap to retry');
+  return phone;
+}
+
+test('a refused message fails at once', async () => {
+  const { socket } = await aRefusedMessage();
+
+  expect(socket.sent).toHaveLength(1);
+});
+
+test('a tap sends a failed message again', async () => {
+  const { socket, store } = await aRefusedMessage();
   socket.answer = store;
 
   await tap(/Failed – tap to retry/);

@@ -158,3 +158,36 @@ test("a queued scan's time is corrected by the server's clock", async () => {
   const [{ at }] = phone.api.received(POST_SCANS).at(-1).scans;
   expect((Date.parse(at) - serverTime) / HOUR_MS).toBeCloseTo(0, 1);
 });
+
+describe('a slow answer that accepts a scan', () => {
+  async function aDoorAwaitingAnAnswerFor(badge) {
+    const phone = await aFakeDoorPhone();
+    const accept = phone.api.routes[POST_SCANS];
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    phone.api.routes[POST_SCANS] = (request) => released.then(() => accept(request));
+    await holdUpCode(badge);
+    return { phone, release };
+  }
+
+  test('is undone if the door has meanwhile turned the person away', async () => {
+    const { phone, release } = await aDoorAwaitingAnAnswerFor(badgeOfGuest(99));
+    const undo = jest.fn();
+    phone.api.routes['DELETE /editions/:editionId/scans/:scanId'] = undo;
+    await expectText('Not registered');
+
+    release();
+
+    await waitFor(() => expect(undo).toHaveBeenCalledTimes(1));
+  });
+
+  test("does not replace the next person's red", async () => {
+    const { release } = await aDoorAwaitingAnAnswerFor(badgeOfGuest(1));
+    await holdUpCode('https://example.com/menu');
+
+    release();
+
+    await expectText(/^1 of 3 checked in/);
+    await expectText('Not registered');
+  });
+});

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteButton } from '@/components/edition-editor/delete-button';
 import { MapUploadButton } from '@/components/edition-editor/map-upload-button';
-import { DeleteButton } from '@/components/manage/delete-button';
 import { ZoomableMap } from '@/components/map/zoomable-map';
 import { NotLoaded } from '@/components/shell/not-loaded';
 import { Screen } from '@/components/shell/screen';

@@ -5,7 +5,7 @@ import { blankTopic } from '@/components/edition-editor/blanks';
 import { EditorList } from '@/components/edition-editor/editor-list';
 import { NameSheet } from '@/components/edition-editor/name-sheet';
 import { TopicField } from '@/components/editions/new-topics';
-import { DiscardQuestion } from '@/components/shell/scroll-screen';
+import { DiscardQuestion } from '@/components/shell/discard-question';
 import { EmptyState } from '@/components/ui/states';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useItemWrites } from '@/hooks/use-item-writes';

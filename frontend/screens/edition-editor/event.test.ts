@@ -1,9 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 import { control, expectNoText, expectText, tap, type } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { openManage } from '@wellmet/test/app/programme';
 import { anAttendee, anEdition } from '@wellmet/test/builders/editions';
 import { connect } from '@wellmet/test/builders/networking';
 import { AN_IMAGE, aSession } from '@wellmet/test/builders/programme';
+
+startEachTestInJanuary();
 
 describe('details', () => {
   test('renaming the edition renames its heading in Contacts', async () => {

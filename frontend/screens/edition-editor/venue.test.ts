@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { TRACK_COLORS } from '@wellmet/contract/agenda';
 import { expectText, tap, type } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { openManage, shownMap } from '@wellmet/test/app/programme';
 import { anEdition } from '@wellmet/test/builders/editions';
 import {
@@ -13,6 +14,8 @@ import {
 } from '@wellmet/test/builders/programme';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+startEachTestInJanuary();
 
 const expectAgenda = (edition, parts) =>
   waitFor(async () => expect(await agendaOf(edition)).toMatchObject(parts));

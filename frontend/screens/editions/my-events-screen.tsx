@@ -21,6 +21,7 @@ import { useSavedCopy } from '@/hooks/use-saved-copy';
 import { useAppSelector } from '@/hooks/use-store';
 import { savedMe } from '@/store/saved/accounts';
 import { savedEditions } from '@/store/saved/editions';
+import { savedInvitations } from '@/store/saved/invitations';
 import { arrangeEditions } from '@/store/selectors/editions';
 import { spacing } from '@/styles/tokens';
 
@@ -30,6 +31,7 @@ export function MyEventsScreen(): ReactNode {
   const isHome = useRoute().name === 'Home';
   const me = useAppSelector(savedMe.select);
   const editions = useSavedCopy(savedEditions);
+  const isInvited = Boolean(useAppSelector(savedInvitations.select)?.items.length);
   const rows = arrangeEditions(editions.data?.items ?? [], useNow());
 
   const profileButton = (
@@ -73,11 +75,13 @@ export function MyEventsScreen(): ReactNode {
         )}
         ListHeaderComponent={InvitationCards}
         empty={
-          <EmptyState
-            icon="ticket-outline"
-            title={t('editions.empty')}
-            text={t('editions.emptyText')}
-          />
+          isInvited ? null : (
+            <EmptyState
+              icon="ticket-outline"
+              title={t('editions.empty')}
+              text={t('editions.emptyText')}
+            />
+          )
         }
       />
       <ArrivalActions />

@@ -5,7 +5,8 @@ import { PreviewStep } from '@/components/imports/preview-step';
 import { ProgressStep } from '@/components/imports/progress-step';
 import { ResultStep } from '@/components/imports/result-step';
 import { SourceStep } from '@/components/imports/source-step';
-import { DiscardQuestion } from '@/components/shell/scroll-screen';
+import { DiscardQuestion } from '@/components/shell/discard-question';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useImport } from '@/hooks/use-import';
 
@@ -15,6 +16,7 @@ export function ImportScreen({ route }: StaticScreenProps<{ kind: ImportKind }>)
   const [pasted, setPasted] = useState('');
   const isConfirmed = work === 'importing' || result !== undefined;
   const guard = useDiscardGuard(pasted !== '' && !isConfirmed);
+  useAndroidBack(preview !== undefined && !isConfirmed, flow.startOver);
 
   if (result) return <ResultStep kind={kind} report={result} />;
   if (preview && work === 'importing') return <ProgressStep kind={kind} report={preview.report} />;

@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { EarlierInterests } from '@/components/interests/earlier-interests';
 import { TopicRow } from '@/components/interests/topic-row';
+import { DiscardQuestion } from '@/components/shell/discard-question';
 import { List } from '@/components/shell/list';
 import { PageHeader } from '@/components/shell/page-header';
 import { Screen } from '@/components/shell/screen';
-import { DiscardQuestion } from '@/components/shell/scroll-screen';
 import { Button } from '@/components/ui/button';
 import { CardSlice } from '@/components/ui/card';
 import { SearchField } from '@/components/ui/field';
@@ -24,6 +24,7 @@ import { savedInterests } from '@/store/saved/interests';
 import { selectInterests } from '@/store/selectors/interests';
 import { showToast } from '@/store/toast';
 import { saveInterests } from '@/store/writes/interests';
+import { textScales } from '@/styles/tokens';
 
 export function InterestsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -58,12 +59,16 @@ export function InterestsScreen(): ReactNode {
   return (
     <Screen title={t('interests.title')}>
       <PageHeader>
-        <Text color="muted" maxFontSizeMultiplier={1.3}>
+        <Text color="muted" maxFontSizeMultiplier={textScales.fixed}>
           <Trans
             i18nKey="interests.intro"
             components={{
-              offer: <Text preset="bodyStrong" color="teal" maxFontSizeMultiplier={1.3} />,
-              seek: <Text preset="bodyStrong" color="brick" maxFontSizeMultiplier={1.3} />,
+              offer: (
+                <Text preset="bodyStrong" color="teal" maxFontSizeMultiplier={textScales.fixed} />
+              ),
+              seek: (
+                <Text preset="bodyStrong" color="brick" maxFontSizeMultiplier={textScales.fixed} />
+              ),
             }}
           />
         </Text>

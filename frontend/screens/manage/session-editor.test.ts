@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { control, expectNoText, expectText, tap, type } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { during, openManage, pick } from '@wellmet/test/app/programme';
 import { anEdition } from '@wellmet/test/builders/editions';
 import { agendaOf, aRoom, aSession, aTrack } from '@wellmet/test/builders/programme';
+
+startEachTestInJanuary();
 
 const expectSessions = (edition, sessions) =>
   waitFor(async () => expect((await agendaOf(edition)).sessions).toMatchObject(sessions));

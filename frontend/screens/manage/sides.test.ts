@@ -1,7 +1,10 @@
 import { control, expectNoText, expectText, tap } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { aPhoneOf } from '@wellmet/test/app/phone';
 import { openManage } from '@wellmet/test/app/programme';
 import { anEdition, join } from '@wellmet/test/builders/editions';
+
+startEachTestInJanuary();
 
 test('the organizer side is remembered between launches', async () => {
   const phone = await openManage(await anEdition());

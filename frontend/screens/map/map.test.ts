@@ -1,9 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 import { expectNoText, expectText, tap } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { aPhoneOf, aPhoneOnFakeApi } from '@wellmet/test/app/phone';
 import { shownMap } from '@wellmet/test/app/programme';
 import { anAttendee, anEdition } from '@wellmet/test/builders/editions';
 import { agendaOf, aMap, aRoom, aSession } from '@wellmet/test/builders/programme';
+
+startEachTestInJanuary();
 
 async function aMappedEdition() {
   const edition = await anEdition();

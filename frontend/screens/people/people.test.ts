@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { refusal } from '@wellmet/dev/fake-api/refusal';
 import { control, expectNoText, expectText, tap, type } from '@wellmet/test/app/actions';
-import { aPhoneOf } from '@wellmet/test/app/phone';
+import { aPhoneOf, aPhoneOnFakeApi } from '@wellmet/test/app/phone';
 import { anAttendee, anEdition, join } from '@wellmet/test/builders/editions';
 import { aConnectedPair, aMatchedPair, suggestedNames } from '@wellmet/test/builders/networking';
 
@@ -85,6 +86,16 @@ describe('"Why?"', () => {
           'Complement rule. One of you offers a topic that the other seeks.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('shows nothing of someone who has since chosen Nobody', async () => {
+    const phone = aPhoneOnFakeApi();
+    phone.api.routes['GET /editions/:editionId/people/:userId'] = () => refusal('not-found');
+    await phone.open();
+
+    await tap('Why?');
+
+    await expectText('This profile is not available at this event.');
   });
 
   test('works offline for a saved card', async () => {

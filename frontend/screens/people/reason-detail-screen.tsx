@@ -29,9 +29,17 @@ export function ReasonDetailScreen({ route: { params } }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useAppSelector(savedMe.select);
-  const { here } = usePersonHere(person.id);
+  const { here, isUnavailable } = usePersonHere(person.id);
   const reasons = asRequested ? params.reasons : (here ?? params).reasons;
   const name = shortNameOf(person);
+
+  if (isUnavailable && !asRequested) {
+    return (
+      <ScrollScreen title={t('reasons.title', { name })}>
+        <Notice tone="sand" icon="eye-off-outline" text={t('people.unavailable')} />
+      </ScrollScreen>
+    );
+  }
 
   const changeInterests = {
     title: t('reasons.changeInterests'),

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { expectNoText, expectText, tap } from '@wellmet/test/app/actions';
+import { startEachTestInJanuary } from '@wellmet/test/app/clock';
 import { openAgenda } from '@wellmet/test/app/programme';
 import { anEdition } from '@wellmet/test/builders/editions';
 import { aSponsor } from '@wellmet/test/builders/programme';
 import { openURL } from 'expo-linking';
+
+startEachTestInJanuary();
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 

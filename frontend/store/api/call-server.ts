@@ -7,9 +7,10 @@ import { showToast } from '../toast';
 import type { RootState, StoreExtra } from '../types';
 import { noAnswer, NOT_MODIFIED, type ApiFailure } from './failure';
 
+const NO_CONTENT = 204;
+
 /** How long the server may stay silent before the Offline bar shows, and before the call ends. */
 const PATIENCE = {
-  short: { slowMs: 3000, giveUpMs: 3000 },
   usual: { slowMs: 3000, giveUpMs: 15_000 },
   long: { slowMs: 300_000, giveUpMs: 300_000 },
 };
@@ -79,8 +80,11 @@ async function fetchAnswer(
     giveUpTimer = setTimeout(() => abort.abort(), PATIENCE.long.giveUpMs);
     const text = await response.text();
 
+    const { status } = response;
     const etag = response.headers.get('ETag') ?? undefined;
-    return { status: response.status, body: text ? JSON.parse(text) : null, etag, clockOffsetMs };
+    // On Android an answer that was cut off still resolves. It then fails to parse, even if empty.
+    const hasBody = status !== NO_CONTENT && status !== NOT_MODIFIED;
+    return { status, body: hasBody ? JSON.parse(text) : null, etag, clockOffsetMs };
   } finally {
     clearTimeout(slowTimer);
     clearTimeout(giveUpTimer);

@@ -1,4 +1,5 @@
-import type { PersonInEdition, PersonItem } from '@wellmet/contract/people';
+import type { PersonItem } from '@wellmet/contract/people';
+import type { Suggestion } from '@wellmet/contract/suggestions';
 import { api, pagedEndpoint } from './base';
 
 export const peopleApi = api.injectEndpoints({
@@ -8,7 +9,7 @@ export const peopleApi = api.injectEndpoints({
       'suggestions',
       ({ editionId, q }) => ({ path: `/editions/${editionId}/people`, params: { q } }),
     ),
-    person: build.query<PersonInEdition, { editionId: string; userId: string }>({
+    person: build.query<Suggestion, { editionId: string; userId: string }>({
       query: ({ editionId, userId }) => ({ path: `/editions/${editionId}/people/${userId}` }),
       providesTags: ['suggestions'],
     }),

@@ -1,7 +1,7 @@
 import type { Thread } from '@wellmet/contract/channels';
 import { chatApi } from '../api/chat';
 import { asFailure, isPassing, type ApiFailure } from '../api/failure';
-import { through } from '../outbox/write';
+import { through } from '../api/through';
 import type { AppThunk } from '../types';
 import type { History } from './history';
 import { olderPageReceived, pageReceived, selectHistory } from './slice';

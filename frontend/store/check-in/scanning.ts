@@ -35,15 +35,17 @@ function selectShouldAskServer(state: RootState): boolean {
 }
 
 /** Gives nothing if no answer comes in time. Sending the scan again later does no harm. */
-function askServer(doorScan: DoorScan): AppThunk<Promise<ScanResult | undefined>> {
+function waitBriefly(
+  answer: Promise<ScanResult | undefined>,
+): AppThunk<Promise<ScanResult | undefined>> {
   return (dispatch) =>
     new Promise((resolve, reject) => {
       const patience = setTimeout(() => {
         dispatch(serverFellSilent());
         resolve(undefined);
       }, PATIENCE_MS);
-      dispatch(sendScans([doorScan]))
-        .then(([result]) => resolve(result))
+      answer
+        .then(resolve)
         .catch((error: unknown) =>
           isPassing(asFailure(error)) ? resolve(undefined) : reject(error),
         )
@@ -65,11 +67,29 @@ function decideFromRoster({ session }: Door, doorScan: DoorScan): AppThunk<Decis
   };
 }
 
+/** Someone who was turned away at the door must not end up checked in by a slow server. */
+function undoIfAcceptedLate(
+  answer: Promise<ScanResult | undefined>,
+  doorScan: DoorScan,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const late = await answer.catch(() => undefined);
+    if (late && isAccepted(late.verdict)) dispatch(undoScan.queue(doorScan));
+  };
+}
+
 function decide(door: Door, scan: Scan, badgeHash: string): AppThunk<Promise<Decision>> {
   return async (dispatch, getState) => {
     const doorScan = { editionId: door.editionId, scan, badgeHash, name: '' };
-    const result = selectShouldAskServer(getState()) && (await dispatch(askServer(doorScan)));
-    if (!result) return dispatch(decideFromRoster(door, doorScan));
+    if (!selectShouldAskServer(getState())) return dispatch(decideFromRoster(door, doorScan));
+
+    const answer = dispatch(sendScans([doorScan])).then(([first]) => first);
+    const result = await dispatch(waitBriefly(answer));
+    if (!result) {
+      const decision = dispatch(decideFromRoster(door, doorScan));
+      if (!isAccepted(decision.result.verdict)) void dispatch(undoIfAcceptedLate(answer, doorScan));
+      return decision;
+    }
 
     // Logged with the server's time and without the token, in case the next scan is offline.
     const logged = { id: scan.id, sessionId: scan.sessionId, at: result.checkedInAt ?? scan.at };

@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { writeOfKind } from '../features';
 import type { StartListening } from '../sync/listeners';
 import { drainLane, drainOutbox, selectWaitingIn } from './drain';
-import { writeDiscarded, writeQueued, writeRetried, writesPostponed } from './slice';
+import { writeDiscarded, writeQueued, writesRetried, writesPostponed } from './slice';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
@@ -34,7 +34,7 @@ export function listenToOutbox(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(writeRetried, writeDiscarded),
+    matcher: isAnyOf(writesRetried, writeDiscarded),
     async effect(_action, { dispatch }) {
       await dispatch(drainOutbox());
     },

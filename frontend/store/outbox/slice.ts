@@ -66,8 +66,8 @@ export const outboxSlice = createSlice({
     writesFailed(state, { payload }: PayloadAction<{ ids: string[]; failure: string }>) {
       for (const item of itemsWithIds(state, payload.ids)) item.failure = payload.failure;
     },
-    writeRetried(state, { payload: id }: PayloadAction<string>) {
-      for (const item of itemsWithIds(state, [id])) {
+    writesRetried(state, { payload: ids }: PayloadAction<string[]>) {
+      for (const item of itemsWithIds(state, ids)) {
         item.retries = 0;
         delete item.failure;
       }
@@ -93,7 +93,7 @@ export const {
   writesSent,
   writesPostponed,
   writesFailed,
-  writeRetried,
+  writesRetried,
   writeDiscarded,
 } = outboxSlice.actions;
 

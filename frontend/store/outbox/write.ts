@@ -1,15 +1,14 @@
 import { createSelector, type UnknownAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 import { shallowEqual } from 'react-redux';
-import type { AppThunk, RootState } from '../types';
+import { asFailure } from '../api/failure';
+import { through, type Mutation, type Send } from '../api/through';
+import type { RootState } from '../types';
 import { selectUnsent, writeQueued, writesSent, type OutboxItem, type Sent } from './slice';
 
 /** Each lane is sent in order, and none waits for another. */
 export const LANES = ['general', 'messages', 'scans'] as const;
 export type Lane = (typeof LANES)[number];
-
-/** Throws an ApiFailure if it does not get through. */
-type Send<Input, Result> = (input: Input) => AppThunk<Promise<Result>>;
 
 interface WriteOptions<Input> {
   /** Stored with each item, so renaming it needs a migration of the outbox. */
@@ -95,21 +94,24 @@ export function customWrite<Input, Result>(
   });
 }
 
-export interface Mutation<Input, Result> {
-  initiate: (
-    input: Input,
-    options: { track: false },
-  ) => AppThunk<{ unwrap: () => Promise<Result> }>;
-}
-
-/** Sends a write through one of the API's mutations. */
-export function through<Input, Result>(mutation: Mutation<Input, Result>): Send<Input, Result> {
-  return (input) => (dispatch) => dispatch(mutation.initiate(input, { track: false })).unwrap();
-}
-
 /** Declares a mutation that is saved on the phone first and sent when the server can be reached. */
 export function queuedWrite<Input, Result>(
   options: WriteOptions<NoInfer<Input>> & { endpoint: Mutation<Input, Result> },
 ): Write<Input, Result> {
   return customWrite({ ...options, send: through(options.endpoint) });
+}
+
+/** For a write that ends something: if a retry finds the thing gone, the first try got through. */
+export function endingWrite<Input>(
+  options: WriteOptions<NoInfer<Input>> & { endpoint: Mutation<Input, null> },
+): Write<Input, null> {
+  const send = through(options.endpoint);
+  return customWrite<Input, null>({
+    ...options,
+    send: (input) => (dispatch) =>
+      dispatch(send(input)).catch((error: unknown) => {
+        if (asFailure(error).code === 'not-found') return null;
+        throw error;
+      }),
+  });
 }

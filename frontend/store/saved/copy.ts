@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Changeable } from '@wellmet/contract/changes';
+import type { PersistConfig } from 'redux-persist';
 import type { Storage } from '@/services/storage';
 import type { CopyRequest, Versioned } from '../api/base';
 import { asFailure, NOT_MODIFIED, type ApiFailure } from '../api/failure';
@@ -26,13 +27,9 @@ export const copiesDistrusted = createAction('copiesDistrusted');
 /** Whose data a copy holds, and so when `sync` fetches it. */
 export type Scope = 'account' | 'every-edition' | 'open-edition' | 'organizer-side';
 
-interface Entry<Data> extends Versioned<Data> {
-  savedAt: number;
-}
-
 export interface CopyState<Data> {
   /** By edition id, or under the empty key for the account's own data. */
-  entries: Record<string, Entry<Data>>;
+  entries: Record<string, Versioned<Data>>;
 }
 
 interface Update<Data> {
@@ -61,6 +58,8 @@ interface CopyOptions<Data> {
   storage: keyof Storage;
   refreshOn: Changeable[];
   updates?: Update<Data>[];
+  /** For a copy that has to outlast a change of shape without a network. */
+  persist?: Pick<PersistConfig<CopyState<unknown>>, 'version' | 'migrate'>;
 }
 
 export interface AnyCopy {
@@ -75,10 +74,8 @@ export interface AnyCopy {
 /** Where `editionId` is left out, a selector or a refresh takes the open edition. */
 export interface SavedCopy<Data> extends AnyCopy {
   select: (state: RootState, editionId?: string) => Data | undefined;
-  /** When the copy last changed. */
-  selectSavedAt: (state: RootState, editionId?: string) => number | undefined;
-  /** For data that came in the answer to some other call. */
-  replace: (data: Data, editionId?: string) => UnknownAction;
+  /** For an account's data that came in the answer to some other call. */
+  replace: (data: Data) => UnknownAction;
 }
 
 /** Declares something of the server's that the phone keeps, to show at once and offline. */
@@ -89,7 +86,7 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
     name: `saved/${name}`,
     initialState: (): CopyState<unknown> => ({ entries: {} }),
     reducers: {
-      received(state, { payload }: PayloadAction<{ key: string; entry: Entry<Data> }>) {
+      received(state, { payload }: PayloadAction<{ key: string; entry: Versioned<Data> }>) {
         state.entries[payload.key] = payload.entry;
       },
     },
@@ -115,7 +112,7 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
               const entry = entries[key];
               if (!entry) continue;
               // It no longer is the version that the ETag names, so that is left behind.
-              const updated = { data: apply(entry.data, sent), savedAt: entry.savedAt };
+              const updated = { data: apply(entry.data, sent) };
               entries = { ...entries, [key]: updated };
             }
           }
@@ -123,15 +120,13 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
         }),
   });
 
-  function receive(key: string, versioned: Versioned<Data>): UnknownAction {
-    return slice.actions.received({ key, entry: { ...versioned, savedAt: Date.now() } });
-  }
+  const { received } = slice.actions;
 
   function keyOf(state: RootState, editionId?: string): string | null {
     return scope === 'account' ? ACCOUNT : (editionId ?? selectOpenEditionId(state));
   }
 
-  function selectEntry(state: RootState, editionId?: string): Entry<Data> | undefined {
+  function selectEntry(state: RootState, editionId?: string): Versioned<Data> | undefined {
     const key = keyOf(state, editionId);
     return key === null ? undefined : (state.saved[name] as CopyState<Data>).entries[key];
   }
@@ -147,7 +142,7 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
         // A write that went through meanwhile may be missing from this answer, so ask again.
         const isOvertaken = selectEntry(getState(), key) !== before;
         if (isOvertaken) return await dispatch(download(key));
-        if (selectToken(getState())) dispatch(receive(key, answer));
+        if (selectToken(getState())) dispatch(received({ key, entry: answer }));
         return undefined;
       } catch (error) {
         const failure = asFailure(error);
@@ -161,7 +156,11 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
     scope,
     refreshOn,
     createReducer: (storage) =>
-      persisted(slice.reducer, { key: name, storage: storage[options.storage] }),
+      persisted(slice.reducer, {
+        key: name,
+        storage: storage[options.storage],
+        ...options.persist,
+      }),
     refresh:
       (editionId) =>
       async (dispatch, getState, { turns }) => {
@@ -170,7 +169,6 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
         return turns.take(`${name}/${key}`, () => dispatch(download(key)));
       },
     select: (state, editionId) => selectEntry(state, editionId)?.data,
-    selectSavedAt: (state, editionId) => selectEntry(state, editionId)?.savedAt,
-    replace: (data, editionId = ACCOUNT) => receive(editionId, { data }),
+    replace: (data) => received({ key: ACCOUNT, entry: { data } }),
   };
 }

@@ -37,7 +37,10 @@ function download(url: string): AppThunk<Promise<string | null>> {
     });
     // Neither a refusal nor a Wi-Fi login page may be kept as the map.
     if (response.headers.get('Content-Type') !== 'image/webp') return null;
-    return services.imageStore.save(url, new Uint8Array(await response.arrayBuffer()));
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    // On Android a download that was cut off still resolves.
+    if (bytes.length < Number(response.headers.get('Content-Length'))) return null;
+    return services.imageStore.save(url, bytes);
   };
 }
 

@@ -8,7 +8,10 @@ import { annotateContact } from '../writes/contacts';
 import { groupByEditionMet } from './contact-groups';
 
 /** What a request becomes while its acceptance is on the way. The thread comes with the answer. */
-function asContact({ person, edition, reasons, note }: ConnectionRequest): Contact {
+function asContact(
+  { person, edition, reasons, note }: ConnectionRequest,
+  former?: Contact,
+): Contact {
   return {
     person,
     editionMet: edition,
@@ -17,8 +20,8 @@ function asContact({ person, edition, reasons, note }: ConnectionRequest): Conta
     requestedByMe: false,
     connectedAt: null,
     threadId: null,
-    note: '',
-    followUp: false,
+    note: former?.note ?? '',
+    followUp: former?.followUp ?? false,
     shareEmail: false,
     email: null,
     sharedEditionIds: [],
@@ -32,8 +35,11 @@ const selectContactsById = createSelector(
   acceptRequest.selectWaiting,
   annotateContact.selectWaiting,
   (saved, accepted, annotations): Map<string, Contact> => {
-    const contacts = [...accepted.map(asContact), ...(saved?.items ?? [])];
-    const byId = new Map(contacts.map((contact) => [contact.person.id, contact]));
+    const byId = new Map(saved?.items.map((contact) => [contact.person.id, contact]));
+    for (const request of accepted) {
+      const known = byId.get(request.person.id);
+      if (!known || known.ended) byId.set(request.person.id, asContact(request, known));
+    }
     for (const { person, changes } of annotations) {
       const contact = byId.get(person.id);
       if (contact) byId.set(person.id, { ...contact, ...changes });

@@ -25,3 +25,7 @@ export function arrangeEditions(editions: Edition[], now: number): EditionRow[] 
       .map((edition, index) => ({ edition, period, startsPeriod: index === 0 })),
   );
 }
+
+export function isSoleOrganizer({ role, organizers }: Edition): boolean {
+  return role === 'organizer' && organizers.length === 1;
+}

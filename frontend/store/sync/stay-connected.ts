@@ -22,7 +22,9 @@ export function stayConnected(token: string): AppThunk<() => void> {
       clearTimeout(firstSync);
       void dispatch(sync());
     });
-    socket.on('changed', (change) => dispatch(followChange(change)));
+    socket.on('changed', (change) => {
+      setTimeout(() => dispatch(followChange(change)), Math.random() * (change.withinMs ?? 0));
+    });
     socket.on('disconnect', (reason) => {
       // The server hangs up when a sign-in ends, and the sync's 401 then signs the phone out.
       if (reason === 'io server disconnect') void dispatch(sync());

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { attendeesApi, type NewAttendee } from '../api/attendees';
-import { customWrite, queuedWrite, through } from '../outbox/write';
+import { through } from '../api/through';
+import { customWrite, queuedWrite } from '../outbox/write';
 import { showToast } from '../toast';
 
 export const addAttendee = customWrite({

@@ -1,8 +1,9 @@
 import { MAX_SCANS_PER_CALL, type ScanResult } from '@wellmet/contract/check-in';
 import { t } from 'i18next';
 import { checkInApi } from '../api/check-in';
+import { through } from '../api/through';
 import type { DoorScan } from '../check-in/door-list';
-import { batchedWrite, queuedWrite, through } from '../outbox/write';
+import { batchedWrite, queuedWrite } from '../outbox/write';
 import type { AppThunk } from '../types';
 
 /** The scans must all be of one edition. */

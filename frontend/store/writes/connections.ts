@@ -2,7 +2,8 @@ import type { ConnectionOutcome } from '@wellmet/contract/connections';
 import type { Person } from '@wellmet/contract/people';
 import { t } from 'i18next';
 import { connectionsApi } from '../api/connections';
-import { customWrite, queuedWrite, through } from '../outbox/write';
+import { through } from '../api/through';
+import { customWrite, queuedWrite } from '../outbox/write';
 import { showToast } from '../toast';
 
 const send = through(connectionsApi.endpoints.sendRequest);

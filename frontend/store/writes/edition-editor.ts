@@ -2,7 +2,8 @@ import type { Topic } from '@wellmet/contract/edition-editor';
 import type { Edition } from '@wellmet/contract/editions';
 import { t } from 'i18next';
 import { editionEditorApi, type DetailsEdit } from '../api/edition-editor';
-import { customWrite, queuedWrite, through } from '../outbox/write';
+import { through } from '../api/through';
+import { customWrite, queuedWrite } from '../outbox/write';
 import { keepEdition } from '../saved/editions';
 import { itemWrites } from './item-writes';
 

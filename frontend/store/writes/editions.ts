@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { editionsApi } from '../api/editions';
-import { queuedWrite } from '../outbox/write';
+import { endingWrite } from '../outbox/write';
 
-export const leaveEdition = queuedWrite({
+export const leaveEdition = endingWrite({
   kind: 'leaveEdition',
   endpoint: editionsApi.endpoints.leaveEdition,
   subject: ({ editionId }) => editionId,

@@ -1,7 +1,8 @@
 import type { Interest, SavedInterests } from '@wellmet/contract/interests';
 import { t } from 'i18next';
 import { interestsApi } from '../api/interests';
-import { customWrite, through } from '../outbox/write';
+import { through } from '../api/through';
+import { customWrite } from '../outbox/write';
 import { showToast } from '../toast';
 
 const send = through(interestsApi.endpoints.saveInterests);

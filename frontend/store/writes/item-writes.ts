@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { ItemEdit, ItemSave } from '../api/item-edits';
-import { queuedWrite, type Mutation, type Write } from '../outbox/write';
+import type { Mutation } from '../api/through';
+import { queuedWrite, type Write } from '../outbox/write';
 
 /** An organizer's edits to one kind of item. They are in force once the server has them. */
 export interface ItemWrites<Item> {

@@ -1,7 +1,8 @@
 import type { NewReport } from '@wellmet/contract/reports';
 import { t } from 'i18next';
 import { reportsApi } from '../api/reports';
-import { customWrite, queuedWrite, through } from '../outbox/write';
+import { through } from '../api/through';
+import { customWrite, endingWrite } from '../outbox/write';
 import { showToast } from '../toast';
 
 const send = through(reportsApi.endpoints.sendReport);
@@ -15,7 +16,7 @@ export const sendReport = customWrite({
   describe: ({ note }) => ({ title: t('people.report'), text: note }),
 });
 
-export const resolveReport = queuedWrite({
+export const resolveReport = endingWrite({
   kind: 'resolveReport',
   endpoint: reportsApi.endpoints.resolveReport,
   subject: ({ reportId }) => reportId,
