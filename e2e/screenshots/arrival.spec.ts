@@ -61,7 +61,13 @@ test('the profile', async ({ phone }) => {
   await phone.shoot('profile-discard');
   await phone.tap('Discard', 'Blocked people');
   await phone.shoot('profile-blocked-empty');
-  await phone.tap('Back', /^Leave event/);
+  await phone.tap('Back', 'Your data');
+  await phone.shoot('profile-your-data');
+  await phone.tap('Back', 'Delete account');
+  await phone.shoot('profile-delete-account');
+  await phone.tap('Back', /^Sign out/);
+  await phone.shoot('profile-sign-out');
+  await phone.tap('Cancel', /^Leave event/);
   await phone.shoot('profile-leave');
   await phone.tap('Cancel');
   await phone.goOffline();

@@ -1,4 +1,4 @@
-import { aWorkbook } from '@wellmet/dev/bench/imports-workbook';
+import { aWorkbook } from '@wellmet/dev/workbook';
 import { inventPerson } from '@wellmet/dev/demo/crowd';
 import { createRandom } from '@wellmet/dev/random';
 import { anEdition } from '@wellmet/test/builders/editions';

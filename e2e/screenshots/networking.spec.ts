@@ -1,3 +1,4 @@
+import { anAttendee, anEdition, join } from '@wellmet/test/builders/editions';
 import { test } from '../phone.ts';
 
 test('people', async ({ phone }) => {
@@ -41,4 +42,31 @@ test('contacts', async ({ phone }) => {
   await phone.shoot('contacts-menu');
   await phone.tap('Block');
   await phone.shoot('contacts-block');
+});
+
+test('a long name', async ({ phone, page }) => {
+  await phone.enterAs('Attendee');
+  await phone.tap('Topic', 'Offers Customs');
+  await phone.expectText('Amara Okafor');
+  await page.mouse.move(160, 450);
+  await page.mouse.wheel(0, 600);
+  await phone.control(/^Maximiliana/).scrollIntoViewIfNeeded();
+  await phone.shoot('people-long-name');
+  await phone.tap(/^Maximiliana/);
+  await phone.shoot('people-long-name-person');
+  await phone.tap('Why?');
+  await phone.shoot('people-long-name-why');
+});
+
+test('a next edition', async ({ phone }) => {
+  const user = await anAttendee(await anEdition(), { offers: ['Logistics'], seeks: ['Customs'] });
+  await join(user, await anEdition({ name: 'Port Tech' }));
+  await phone.signInWith(user.email);
+  await phone.tap(/Port Tech/, 'My interests');
+  await phone.shoot('people-earlier-interests');
+  await phone.tap('Use these', 'Save');
+  await phone.shoot('people-no-matches');
+  await phone.goOffline();
+  await phone.type('Search name, role or company', 'marta');
+  await phone.shoot('people-search-offline');
 });

@@ -3,4 +3,8 @@ import { startTestServer } from './test-server.ts';
 
 const server = await startTestServer();
 process.once('disconnect', server.stop);
-process.send?.({ url: server.url, surroundingsUrl: server.surroundingsUrl });
+process.send?.({
+  url: server.url,
+  surroundingsUrl: server.surroundingsUrl,
+  settings: server.parts.settings,
+});
