@@ -28,11 +28,16 @@ import { startPushWorker } from './push/worker.ts';
 import { reportRoutes } from './reports/routes.ts';
 import { sponsorRoutes } from './sponsors/routes.ts';
 import { suggestionRoutes } from './suggestions/routes.ts';
+import { syncRoutes } from './sync/routes.ts';
 
-/** Every route in this list is behind the sign-in check. */
+/** Every route in this list is behind the sign-in check. Express tries them in order, so the busiest go first. */
 export const SIGNED_IN_ROUTES: ((parts: Parts) => Router)[] = [
-  accountRoutes,
+  syncRoutes,
   editionRoutes,
+  pushRoutes,
+  chatRoutes,
+  agendaRoutes,
+  accountRoutes,
   imageRoutes,
   interestRoutes,
   suggestionRoutes,
@@ -40,18 +45,15 @@ export const SIGNED_IN_ROUTES: ((parts: Parts) => Router)[] = [
   connectionRoutes,
   contactRoutes,
   blockRoutes,
-  agendaRoutes,
   sponsorRoutes,
   editionEditorRoutes,
   checkInRoutes,
   attendeeRoutes,
   invitationRoutes,
   metricsRoutes,
-  chatRoutes,
   channelRoutes,
   reportRoutes,
   announcementRoutes,
-  pushRoutes,
   importRoutes,
   exportRoutes,
 ];

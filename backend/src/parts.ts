@@ -11,6 +11,8 @@ export interface Resources {
   settings: Settings;
   log: Logger;
   pool: Pool;
+  /** For scans alone, so that a door never queues behind a hall full of phones. */
+  scanPool: Pool;
   mailer: Mailer;
   /** Absent when the operator has set no PUSH_URL. */
   pushSender?: PushSender;

@@ -11,10 +11,12 @@ export async function serve(settings: Settings): Promise<RunningServer> {
   const log = createLog(settings);
   await migrate(settings.DATABASE_URL);
 
-  const pool = createPool(settings.DATABASE_URL, (err) => log.warn({ err }, 'connection lost'));
+  const onLost = (err: Error): void => log.warn({ err }, 'connection lost');
+  const pool = createPool(settings.DATABASE_URL, onLost);
+  const scanPool = createPool(settings.DATABASE_URL, onLost);
   const mailer = createMailer(settings);
   const pushSender = createPushSender(settings);
-  const server = await startServer({ settings, log, pool, mailer, pushSender });
+  const server = await startServer({ settings, log, pool, scanPool, mailer, pushSender });
   log.info({ port: server.port }, 'listening');
 
   return {
@@ -22,7 +24,7 @@ export async function serve(settings: Settings): Promise<RunningServer> {
     async stop() {
       await server.stop();
       mailer.close();
-      await pool.end();
+      await Promise.all([pool.end(), scanPool.end()]);
       log.info('stopped');
     },
   };

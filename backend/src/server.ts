@@ -10,6 +10,9 @@ import { createSocketServer } from './live/socket-server.ts';
 import type { Parts, Resources } from './parts.ts';
 import { StartupError } from './settings.ts';
 
+// Longer than a proxy keeps an idle connection, or it would send on one that is being closed.
+const KEEP_ALIVE_MS = 65_000;
+
 export interface RunningServer {
   port: number;
   parts: Parts;
@@ -29,7 +32,7 @@ export async function startServer(resources: Resources): Promise<RunningServer> 
   for (const handler of SOCKET_HANDLERS) io.on('connection', handler(parts));
   for (const startWorker of WORKERS) await startWorker(parts);
 
-  const http = createServer(createApp(parts));
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(parts));
   io.attach(http);
   await once(http.listen(settings.PORT), 'listening').catch(() => {
     throw new StartupError(`Port ${settings.PORT} is not free. Set PORT to another one.`);

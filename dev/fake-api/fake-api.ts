@@ -1,10 +1,11 @@
+import type { SyncAnswer } from '@wellmet/contract/sync';
 import { announcementRoutes } from './announcements.ts';
 import { chatRoutes } from './chat.ts';
 import { doorRoutes } from './door.ts';
 import { networkingRoutes } from './networking.ts';
 import { programmeRoutes } from './programme.ts';
 import { refusal } from './refusal.ts';
-import type { FakeData, FakeRoutes } from './routes.ts';
+import type { FakeData, FakeRequest, FakeRoutes } from './routes.ts';
 
 /** An in-memory stand-in for the server, for screen tests. It holds only the routes they call. */
 export interface FakeApi {
@@ -35,7 +36,8 @@ export function createFakeApi(data: FakeData): FakeApi {
     if (api.mood === 'slow') return neverAnswer(init);
     if (api.mood === 'unreachable') throw new TypeError('Network request failed');
     if (api.mood === 'signed-out') return refusal('signed-out');
-    if (api.mood === 'forbidding' && init.method) return refusal('organizers-only');
+    if (api.mood === 'forbidding' && init.method && !address.endsWith('/sync'))
+      return refusal('organizers-only');
 
     const url = new URL(address);
     const call = `${init.method ?? 'GET'} ${url.pathname}`;
@@ -47,7 +49,6 @@ export function createFakeApi(data: FakeData): FakeApi {
       const result = await handle({
         data,
         params: { ...match.groups },
-        query: url.searchParams,
         body,
       });
       if (result === undefined) return new Response(null, { status: 204 });
@@ -57,10 +58,25 @@ export function createFakeApi(data: FakeData): FakeApi {
     throw new Error(`The fake API has no route for ${call}.`);
   }
 
+  /** Answers from each copy's own route, so that a test has only that one to replace. */
+  async function answerSync({ body }: FakeRequest): Promise<SyncAnswer> {
+    const answers = (body as { copies: { name: string; editionId: string }[] }).copies.map(
+      async ({ name, editionId }) => {
+        const response = await answer(
+          `http://fake${editionId && `/editions/${editionId}`}/${name}`,
+          {},
+        );
+        return response.ok ? { data: await response.json() } : null;
+      },
+    );
+    return { items: await Promise.all(answers) };
+  }
+
   const api: FakeApi = {
     fetch: answer,
     data,
     routes: {
+      'POST /sync': answerSync,
       ...networkingRoutes,
       ...programmeRoutes,
       ...doorRoutes,

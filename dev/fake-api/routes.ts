@@ -19,7 +19,6 @@ export interface FakeData {
 export interface FakeRequest {
   data: FakeData;
   params: Record<string, string>;
-  query: URLSearchParams;
   body: unknown;
 }
 

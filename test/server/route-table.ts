@@ -30,6 +30,7 @@ export const ROUTES: [route: string, audience: string, bodyOf?: (ids) => object]
   ['POST /auth/verify', 'code holders', () => ({ email: anAddress(), code: '123456' })],
   ['POST /auth/sign-out', 'users'],
 
+  ['POST /sync', 'users', () => ({ copies: [] })],
   ['GET /me', 'users'],
   [
     'PATCH /me',

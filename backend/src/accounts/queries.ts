@@ -1,6 +1,6 @@
 import type { ProfileChanges, User } from '@wellmet/contract/accounts';
 import { foldForSearch } from '@wellmet/contract/search';
-import { onlyRow, type Db } from '../db/query.ts';
+import { onlyRow, prepared, type Db } from '../db/query.ts';
 
 const USER_COLUMNS = `id, email, name, title, company, bio, '/images/' || photo_id AS "photoUrl",
   visibility, connect_code AS "connectCode", created_at AS "createdAt"`;
@@ -16,7 +16,7 @@ export function findOrCreateUser(db: Db, email: string): Promise<User> {
 }
 
 export function getUser(db: Db, userId: string): Promise<User> {
-  return onlyRow<User>(db, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+  return onlyRow<User>(db, prepared(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`), [userId]);
 }
 
 /** Makes transactions about the same people take turns. The fixed order rules out a deadlock. */

@@ -1,5 +1,5 @@
 import type { Agenda } from '@wellmet/contract/agenda';
-import { onlyRow, type Db } from '../db/query.ts';
+import { onlyRow, prepared, type Db } from '../db/query.ts';
 import { listRooms } from './room-queries.ts';
 import { listSessions } from './session-queries.ts';
 import { listTracks } from './track-queries.ts';
@@ -8,8 +8,8 @@ import { listTracks } from './track-queries.ts';
 export async function readAgendaVersion(db: Db, editionId: string): Promise<string> {
   const { version } = await onlyRow<{ version: string }>(
     db,
-    `SELECT concat_ws('/', extract(epoch FROM agenda_changed_at), timezone, map_image_id) AS version
-     FROM editions WHERE id = $1`,
+    prepared(`SELECT concat_ws('/', extract(epoch FROM agenda_changed_at), timezone, map_image_id) AS version
+     FROM editions WHERE id = $1`),
     [editionId],
   );
   return version;

@@ -1,4 +1,4 @@
-import { allRows, type Db } from '../db/query.ts';
+import { allRows, prepared, type Db } from '../db/query.ts';
 import type { Member } from '../memberships/queries.ts';
 
 type Owner = Pick<Member, 'userId' | 'editionId'>;
@@ -6,8 +6,8 @@ type Owner = Pick<Member, 'userId' | 'editionId'>;
 export async function listSavedSessionIds(db: Db, owner: Owner): Promise<string[]> {
   const rows = await allRows<{ id: string }>(
     db,
-    `SELECT session_id AS id FROM saved_sessions
-     WHERE user_id = $1 AND edition_id = $2 ORDER BY session_id`,
+    prepared(`SELECT session_id AS id FROM saved_sessions
+     WHERE user_id = $1 AND edition_id = $2 ORDER BY session_id`),
     [owner.userId, owner.editionId],
   );
   return rows.map(({ id }) => id);

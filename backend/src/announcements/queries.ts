@@ -1,5 +1,5 @@
 import type { Announcement, NewAnnouncement } from '@wellmet/contract/announcements';
-import { allRows, firstRow, onlyRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, onlyRow, prepared, type Db } from '../db/query.ts';
 import type { Member } from '../memberships/queries.ts';
 
 const COLUMNS = `id, edition_id AS "editionId", title, body, push,
@@ -8,7 +8,9 @@ const COLUMNS = `id, edition_id AS "editionId", title, body, push,
 export function listAnnouncements(db: Db, editionId: string): Promise<Announcement[]> {
   return allRows<Announcement>(
     db,
-    `SELECT ${COLUMNS} FROM announcements WHERE edition_id = $1 ORDER BY posted_at DESC, id`,
+    prepared(
+      `SELECT ${COLUMNS} FROM announcements WHERE edition_id = $1 ORDER BY posted_at DESC, id`,
+    ),
     [editionId],
   );
 }

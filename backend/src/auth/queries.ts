@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE_MINUTES } from '@wellmet/contract/accounts';
-import { firstRow, type Db } from '../db/query.ts';
+import { firstRow, prepared, type Db } from '../db/query.ts';
 import type { Member } from '../memberships/queries.ts';
 import { hashToken, randomToken } from './secrets.ts';
 
@@ -53,14 +53,11 @@ export async function createSignIn(db: Db, userId: string): Promise<string> {
 export function findCaller(db: Db, token: string): Promise<Caller | undefined> {
   return firstRow<Caller>(
     db,
-    {
-      name: 'findCaller',
-      text: `SELECT user_id AS "userId", id AS "signInId", to_json(ARRAY(
+    prepared(`SELECT user_id AS "userId", id AS "signInId", to_json(ARRAY(
                SELECT json_build_object('membershipId', id, 'editionId', edition_id, 'role', role)
                FROM memberships WHERE user_id = sign_ins.user_id
              )) AS memberships
-             FROM sign_ins WHERE token_hash = $1 AND expires_at > now()`,
-    },
+             FROM sign_ins WHERE token_hash = $1 AND expires_at > now()`),
     [hashToken(token)],
   );
 }

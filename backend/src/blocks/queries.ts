@@ -1,12 +1,12 @@
 import type { PersonItem } from '@wellmet/contract/people';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
 import { BLOCKED_WITH_VIEWER, nameOnlyPerson } from '../people/who-sees-what.ts';
 
 export function listBlocked(db: Db, userId: string): Promise<PersonItem[]> {
   return allRows<PersonItem>(
     db,
-    `SELECT ${nameOnlyPerson('other_id', 'other_name')} AS person
-     FROM blocks WHERE user_id = $1 ORDER BY other_name, other_id`,
+    prepared(`SELECT ${nameOnlyPerson('other_id', 'other_name')} AS person
+     FROM blocks WHERE user_id = $1 ORDER BY other_name, other_id`),
     [userId],
   );
 }

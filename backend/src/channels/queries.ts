@@ -1,6 +1,6 @@
 import type { Channel, ChannelChanges, NewChannel, Post } from '@wellmet/contract/channels';
 import { markRead, THREAD_SUMMARY_COLUMNS, VIEWER_HAS_JOINED } from '../chat/thread-queries.ts';
-import { allRows, onlyRow, type Db } from '../db/query.ts';
+import { allRows, onlyRow, prepared, type Db } from '../db/query.ts';
 import { PAGE_LIMIT } from '../http/paging.ts';
 import type { Member } from '../memberships/queries.ts';
 
@@ -12,9 +12,7 @@ export function listChannels(
 ): Promise<Channel[]> {
   return allRows<Channel>(
     db,
-    {
-      name: 'list-channels',
-      text: `SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, threads.id AS "threadId",
+    prepared(`SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, threads.id AS "threadId",
          channels.edition_id AS "editionId", channels.name, channels.archived,
          ${VIEWER_HAS_JOINED} AS joined
        FROM memberships
@@ -22,8 +20,7 @@ export function listChannels(
        JOIN threads ON threads.id = channels.id
        WHERE memberships.user_id = $1
          AND ($2::uuid IS NULL OR channels.edition_id = $2) AND ($3::uuid IS NULL OR channels.id = $3)
-       ORDER BY channels.joined_on_arrival DESC, channels.name, channels.id`,
-    },
+       ORDER BY channels.joined_on_arrival DESC, channels.name, channels.id`),
     [userId, only.editionId, only.channelId],
   );
 }

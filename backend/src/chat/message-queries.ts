@@ -1,5 +1,5 @@
 import type { Message, NewMessage, ThreadType } from '@wellmet/contract/chat';
-import { allRows, asInstant, firstRow, onlyRow, type Db } from '../db/query.ts';
+import { allRows, asInstant, firstRow, onlyRow, prepared, type Db } from '../db/query.ts';
 import { BLOCKED_WITH_VIEWER, SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
 
 /** The contract's Message as the viewer ($1) sees it, from `messages` and `threads`. */
@@ -39,10 +39,10 @@ export function listMessages(
 ): Promise<Message[]> {
   return allRows<Message>(
     db,
-    `SELECT ${MESSAGE_COLUMNS}
+    prepared(`SELECT ${MESSAGE_COLUMNS}
      FROM messages JOIN threads ON threads.id = messages.thread_id
      WHERE thread_id = $2 AND seq > $3 AND seq < $4 AND ${SENDER_IS_NOT_BLOCKED}
-     ORDER BY seq DESC LIMIT $5`,
+     ORDER BY seq DESC LIMIT $5`),
     [viewerId, threadId, range.after, range.before, range.limit],
   );
 }
@@ -52,7 +52,7 @@ export function findSent(
   senderId: string,
   clientId: string,
 ): Promise<{ id: string } | undefined> {
-  return firstRow(db, 'SELECT id FROM messages WHERE sender_id = $1 AND client_id = $2', [
+  return firstRow(db, prepared('SELECT id FROM messages WHERE sender_id = $1 AND client_id = $2'), [
     senderId,
     clientId,
   ]);
@@ -73,17 +73,14 @@ export function insertMessage(
 ): Promise<Message> {
   return onlyRow<Message>(
     db,
-    {
-      name: 'insert-message',
-      text: `WITH counted AS (
+    prepared(`WITH counted AS (
          UPDATE threads SET last_seq = last_seq + 1 WHERE id = $2 RETURNING id, type, last_seq
        ),
        stored AS (
          INSERT INTO messages (thread_id, seq, sender_id, client_id, body)
          SELECT id, last_seq, $3, $4, $5 FROM counted RETURNING *
        )
-       SELECT ${MESSAGE_COLUMNS} FROM stored messages, counted threads`,
-    },
+       SELECT ${MESSAGE_COLUMNS} FROM stored messages, counted threads`),
     [null, message.threadId, senderId, message.clientId, message.body],
   );
 }

@@ -5,12 +5,12 @@ import {
   type MessagePage,
 } from '@wellmet/contract/chat';
 import { Router, type Request } from 'express';
-import { listChannels } from '../channels/queries.ts';
 import { orNotFound } from '../http/errors.ts';
 import { callerOf, idParam } from '../http/guards.ts';
 import type { Parts } from '../parts.ts';
+import { listThreads } from './inbox.ts';
 import { listMessages } from './message-queries.ts';
-import { findAccess, listDirectThreads, markRead, type ThreadAccess } from './thread-queries.ts';
+import { findAccess, markRead, type ThreadAccess } from './thread-queries.ts';
 
 export function chatRoutes({ pool, live }: Parts): Router {
   const router = Router();
@@ -21,10 +21,7 @@ export function chatRoutes({ pool, live }: Parts): Router {
   }
 
   router.get('/threads', async (request, response) => {
-    const { userId } = callerOf(request);
-    const directThreads = await listDirectThreads(pool, userId);
-    const channels = await listChannels(pool, userId);
-    response.json({ items: [...directThreads, ...channels] });
+    response.json({ items: await listThreads(pool, callerOf(request).userId) });
   });
 
   router.get('/threads/:threadId/messages', async (request, response) => {

@@ -1,5 +1,5 @@
 import type { DirectThread, ThreadVersion } from '@wellmet/contract/chat';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
 import { EDITION_SUMMARY_JSON } from '../editions/queries.ts';
 import {
   BLOCKED_WITH_VIEWER,
@@ -61,9 +61,7 @@ export const THREAD_SUMMARY_COLUMNS = `threads.id, threads.last_seq AS "lastSeq"
 export function listDirectThreads(db: Db, userId: string): Promise<DirectThread[]> {
   return allRows<DirectThread>(
     db,
-    {
-      name: 'list-direct-threads',
-      text: `SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, ${CONNECTED_AT} AS "connectedAt",
+    prepared(`SELECT ${THREAD_SUMMARY_COLUMNS}, threads.type, ${CONNECTED_AT} AS "connectedAt",
          ${EDITION_SUMMARY_JSON} AS "editionMet",
          (
            SELECT CASE WHEN ${HAS_TIE_TO_VIEWER}
@@ -73,8 +71,7 @@ export function listDirectThreads(db: Db, userId: string): Promise<DirectThread[
        FROM threads JOIN editions ON editions.id = threads.edition_id
        WHERE ${IS_VIEWERS_DIRECT_THREAD}
          AND (threads.last_seq > 0 OR ${CONNECTED_AT} IS NOT NULL)
-       ORDER BY threads.id`,
-    },
+       ORDER BY threads.id`),
     [userId],
   );
 }
@@ -95,9 +92,7 @@ export function findAccess(
 ): Promise<ThreadAccess | undefined> {
   return firstRow<ThreadAccess>(
     db,
-    {
-      name: 'find-thread-access',
-      text: `SELECT threads.id, threads.last_seq AS "lastSeq", threads.revision, ${READERS_COLUMNS},
+    prepared(`SELECT threads.id, threads.last_seq AS "lastSeq", threads.revision, ${READERS_COLUMNS},
          CASE threads.type
            WHEN 'direct' THEN ${CONNECTED_AT} IS NOT NULL ELSE NOT channels.archived
          END AS "canPost",
@@ -106,8 +101,7 @@ export function findAccess(
        WHERE threads.id = $2 AND (
          ${IS_VIEWERS_DIRECT_THREAD}
          OR EXISTS (SELECT FROM memberships WHERE user_id = $1 AND edition_id = channels.edition_id)
-       )`,
-    },
+       )`),
     [userId, threadId],
   );
 }

@@ -1,14 +1,14 @@
 import type { Badge, Scan, ScanFacts, ScanResult } from '@wellmet/contract/check-in';
 import { readQrText } from '@wellmet/contract/qr-codes';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
 import type { Member } from '../memberships/queries.ts';
 
 export function findBadge(db: Db, membershipId: string): Promise<Badge | undefined> {
   return firstRow<Badge>(
     db,
-    `SELECT memberships.badge_token AS "badgeToken", attendees.checked_in_at AS "checkedInAt",
+    prepared(`SELECT memberships.badge_token AS "badgeToken", attendees.checked_in_at AS "checkedInAt",
        attendees.allowed_session_ids AS "allowedSessionIds"
-     FROM memberships JOIN attendees USING (id) WHERE id = $1`,
+     FROM memberships JOIN attendees USING (id) WHERE id = $1`),
     [membershipId],
   );
 }
@@ -22,9 +22,8 @@ export interface IdentifiedScan extends ScanFacts, Pick<ScanResult, 'id' | 'atte
 }
 
 // The LIMIT keeps the planner to one lookup for each scan, whatever it believes of the tables.
-const IDENTIFY = {
-  name: 'identify-scans',
-  text: `SELECT scan.id, scan.session_id AS "sessionId", least(scan.at, now()) AS at,
+const IDENTIFY =
+  prepared(`SELECT scan.id, scan.session_id AS "sessionId", least(scan.at, now()) AS at,
       person.id AS "membershipId", person.user_id AS "userId", person.attendee,
       person.id IS NOT NULL AS "isRegistered",
       coalesce(sessions.restricted, scan.session_id IS NOT NULL) AS "isRestricted",
@@ -44,8 +43,7 @@ const IDENTIFY = {
       )
       LIMIT 1
     ) person ON person.edition_id = $1
-    ORDER BY scan.position`,
-};
+    ORDER BY scan.position`);
 
 /**
  * Gives one row for each scan, in order. A session that is not this edition's admits nobody, and a
@@ -72,9 +70,7 @@ export interface CheckIn {
 }
 
 // The update that changes nothing makes RETURNING include the scans that were stored earlier.
-const RECORD = {
-  name: 'record-scans',
-  text: `WITH stored AS (
+const RECORD = prepared(`WITH stored AS (
       INSERT INTO scans (edition_id, scanned_by, id, membership_id, session_id, at)
       SELECT $1, $2, id, membership_id, session_id, min(at)
       FROM unnest($3::uuid[], $4::uuid[], $5::uuid[], $6::timestamptz[])
@@ -91,8 +87,7 @@ const RECORD = {
     ON CONFLICT (membership_id, session_id) DO UPDATE
       SET at = least(check_ins.at, excluded.at), changed_in = DEFAULT
     RETURNING membership_id AS "membershipId", session_id AS "sessionId", at,
-      first_scan_id AS "firstScanId"`,
-};
+      first_scan_id AS "firstScanId"`);
 
 /**
  * Keeps the scans and gives the check-ins that they add up to. It is one statement, so of several

@@ -2,7 +2,7 @@ import { scanBatch } from '@wellmet/contract/check-in';
 import { Router } from 'express';
 import { inTransaction } from '../db/query.ts';
 import { orNotFound } from '../http/errors.ts';
-import { idParam, requireMember, requireOrganizer } from '../http/guards.ts';
+import { idParam, requireMember, requireOrganizer, requireSignIn } from '../http/guards.ts';
 import { tellDoorsSoon, tellOrganizers } from '../memberships/tell-organizers.ts';
 import type { Parts } from '../parts.ts';
 import { findBadge } from './queries.ts';
@@ -26,15 +26,6 @@ export function checkInRoutes(parts: Parts): Router {
     else response.status(304).end();
   });
 
-  router.post('/editions/:editionId/scans', async (request, response) => {
-    const scanner = requireOrganizer(request);
-    const { scans } = scanBatch.parse(request.body);
-    const { results, enteredUserIds } = await judgeScans(pool, scanner, scans);
-    live.tellUsers(enteredUserIds, 'badge');
-    tellDoorsSoon(parts, scanner.editionId);
-    response.json({ items: results });
-  });
-
   router.delete('/editions/:editionId/scans/:scanId', async (request, response) => {
     const { editionId } = requireOrganizer(request);
     const scanId = idParam(request, 'scanId');
@@ -42,6 +33,24 @@ export function checkInRoutes(parts: Parts): Router {
     live.tellUsers(userIds, 'badge');
     await tellOrganizers(parts, editionId, 'roster');
     response.status(204).end();
+  });
+
+  return router;
+}
+
+/** It checks the sign-in itself, so that all of a scan runs on the pool for scans. */
+export function scanRoutes(parts: Parts): Router {
+  const { scanPool, live } = parts;
+  const signedIn = requireSignIn(scanPool);
+  const router = Router();
+
+  router.post('/editions/:editionId/scans', signedIn, async (request, response) => {
+    const scanner = requireOrganizer(request);
+    const { scans } = scanBatch.parse(request.body);
+    const { results, enteredUserIds } = await judgeScans(scanPool, scanner, scans);
+    live.tellUsers(enteredUserIds, 'badge');
+    tellDoorsSoon(parts, scanner.editionId);
+    response.json({ items: results });
   });
 
   return router;

@@ -1,6 +1,6 @@
 import type { ConnectionRequest } from '@wellmet/contract/connections';
 import { fromTheOtherSide, type Reason } from '@wellmet/contract/reasons';
-import { allRows, firstRow, onlyRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, onlyRow, prepared, type Db } from '../db/query.ts';
 import { EDITION_SUMMARY_JSON } from '../editions/queries.ts';
 import type { Member } from '../memberships/queries.ts';
 import { BLOCKED_WITH_VIEWER, SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
@@ -134,7 +134,7 @@ export async function listRequests(
 ): Promise<ConnectionRequest[]> {
   const requests = await allRows<ConnectionRequest>(
     db,
-    `WITH requests AS (
+    prepared(`WITH requests AS (
        SELECT *, 'incoming' AS direction, requester_id AS other_id
        FROM connections WHERE addressee_id = $1 AND status = 'pending'
        UNION ALL
@@ -148,7 +148,7 @@ export async function listRequests(
      JOIN ${SEEN_BY_VIEWER} seen ON seen.id = requests.other_id
      WHERE (direction = 'incoming' OR seen.shows_profile)
        AND ($2::uuid IS NULL OR requests.id = $2)
-     ORDER BY created_at DESC, requests.id`,
+     ORDER BY created_at DESC, requests.id`),
     [userId, connectionId],
   );
   return requests.map((request) =>

@@ -1,6 +1,6 @@
 import type { Contact, ContactChanges } from '@wellmet/contract/contacts';
 import { fromTheOtherSide } from '@wellmet/contract/reasons';
-import { allRows, type Db } from '../db/query.ts';
+import { allRows, asInstant, prepared, type Db } from '../db/query.ts';
 import { listSummaries } from '../editions/queries.ts';
 import { nameOnlyPerson, SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
 
@@ -35,8 +35,8 @@ const ENDED = `
 export async function listContacts(db: Db, userId: string, otherId?: string): Promise<Contact[]> {
   const entries = await allRows<Omit<Contact, 'editionMet'> & { editionId: string }>(
     db,
-    `SELECT person, edition_id AS "editionId", reasons, request_note AS "requestNote",
-       requested_by_me AS "requestedByMe", accepted_at AS "connectedAt",
+    prepared(`SELECT person, edition_id AS "editionId", reasons, request_note AS "requestNote",
+       requested_by_me AS "requestedByMe", ${asInstant('accepted_at')} AS "connectedAt",
        note, follow_up AS "followUp", share_email AS "shareEmail", email,
        to_json(shared_edition_ids) AS "sharedEditionIds", accepted_at IS NULL AS ended,
        (
@@ -45,19 +45,21 @@ export async function listContacts(db: Db, userId: string, otherId?: string): Pr
        ) AS "threadId"
      FROM (${CONNECTED} UNION ALL ${ENDED}) entries
      WHERE $2::uuid IS NULL OR other_id = $2
-     ORDER BY name, other_id`,
+     ORDER BY name, other_id`),
     [userId, otherId],
   );
+  if (entries.length === 0) return [];
   const editions = await listSummaries(db, [...new Set(entries.map(({ editionId }) => editionId))]);
 
   return editions.flatMap((editionMet) =>
     entries
       .filter(({ editionId }) => editionId === editionMet.id)
-      .map((entry) => ({
-        ...entry,
-        editionMet,
-        reasons: entry.requestedByMe ? entry.reasons : fromTheOtherSide(entry.reasons),
-      })),
+      .map((entry) =>
+        Object.assign(entry, {
+          editionMet,
+          reasons: entry.requestedByMe ? entry.reasons : fromTheOtherSide(entry.reasons),
+        }),
+      ),
   );
 }
 

@@ -1,19 +1,28 @@
-import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import type { Pool, PoolClient, QueryConfig, QueryResultRow } from 'pg';
 import type PgBoss from 'pg-boss';
 
 /** The pool, or one client inside a transaction. */
 export type Db = Pool | PoolClient;
 
-/** A statement on a hot path takes a name, under which each connection keeps it prepared. */
-type Sql = string | { name: string; text: string };
+type Sql = string | QueryConfig;
+
+const statementNames = new Map<string, string>();
+
+/**
+ * Has each connection plan a statement once. It is for hot statements whose best plan does not
+ * depend on their values, and so not for searches.
+ */
+export function prepared(text: string): QueryConfig {
+  if (!statementNames.has(text)) statementNames.set(text, `statement-${statementNames.size}`);
+  return { name: statementNames.get(text), text };
+}
 
 export async function allRows<Row extends QueryResultRow>(
   db: Db,
   sql: Sql,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  const statement = typeof sql === 'string' ? { text: sql } : sql;
-  return (await db.query<Row>({ ...statement, values })).rows;
+  return (await db.query<Row>(sql, values)).rows;
 }
 
 export async function firstRow<Row extends QueryResultRow>(
@@ -35,22 +44,33 @@ export async function onlyRow<Row extends QueryResultRow>(
   return row;
 }
 
-export async function inTransaction<Result>(
+export async function onOneConnection<Result>(
   pool: Pool,
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query('BEGIN');
-    const result = await work(client);
-    await client.query('COMMIT');
-    return result;
-  } catch (error) {
-    await client.query('ROLLBACK');
-    throw error;
+    return await work(client);
   } finally {
     client.release();
   }
+}
+
+export function inTransaction<Result>(
+  pool: Pool,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  return onOneConnection(pool, async (db) => {
+    await db.query('BEGIN');
+    try {
+      const result = await work(db);
+      await db.query('COMMIT');
+      return result;
+    } catch (error) {
+      await db.query('ROLLBACK');
+      throw error;
+    }
+  });
 }
 
 /** Lets the job queue run its SQL on the pool, or inside one of our transactions. */

@@ -4,7 +4,7 @@ import type {
   EditionSummary,
   NewEdition,
 } from '@wellmet/contract/editions';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
 
 /** The contract's EditionSummary, for a query that joins `editions`. */
 export const EDITION_SUMMARY_JSON = `json_build_object(
@@ -27,12 +27,12 @@ export const EDITION_PREVIEW_COLUMNS = `editions.id, editions.name,
 export async function listEditions(db: Db, userId: string, editionId?: string): Promise<Edition[]> {
   const editions = await allRows<Edition>(
     db,
-    `SELECT ${EDITION_PREVIEW_COLUMNS}, memberships.role, editions.invite_code AS "inviteCode",
+    prepared(`SELECT ${EDITION_PREVIEW_COLUMNS}, memberships.role, editions.invite_code AS "inviteCode",
        '/images/' || editions.map_image_id AS "mapImageUrl", editions.created_by AS "createdBy",
        ARRAY(SELECT name FROM topics WHERE edition_id = editions.id ORDER BY name) AS topics
      FROM memberships JOIN editions ON editions.id = memberships.edition_id
      WHERE memberships.user_id = $1 AND ($2::uuid IS NULL OR editions.id = $2)
-     ORDER BY editions.start_date DESC, editions.id`,
+     ORDER BY editions.start_date DESC, editions.id`),
     [userId, editionId],
   );
   return editions.map(({ inviteCode, ...edition }) =>
@@ -52,8 +52,8 @@ export async function findEdition(
 export async function listSummaries(db: Db, editionIds: string[]): Promise<EditionSummary[]> {
   const rows = await allRows<{ summary: EditionSummary }>(
     db,
-    `SELECT ${EDITION_SUMMARY_JSON} AS summary
-     FROM editions WHERE id = ANY ($1) ORDER BY start_date DESC, id`,
+    prepared(`SELECT ${EDITION_SUMMARY_JSON} AS summary
+     FROM editions WHERE id = ANY ($1) ORDER BY start_date DESC, id`),
     [editionIds],
   );
   return rows.map(({ summary }) => summary);

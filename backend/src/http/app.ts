@@ -5,6 +5,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { authRoutes } from '../auth/routes.ts';
+import { scanRoutes } from '../check-in/routes.ts';
 import { SIGNED_IN_ROUTES } from '../features.ts';
 import type { Parts } from '../parts.ts';
 import { answerErrors, Refusal } from './errors.ts';
@@ -54,7 +55,7 @@ export function createApp(parts: Parts): Express {
 
   // Roomy enough for a batch of 1,000 scans.
   app.use(express.json({ limit: '1mb' }));
-  app.use(authRoutes(parts));
+  app.use(scanRoutes(parts), authRoutes(parts));
   app.use(requireSignIn(pool));
   for (const routes of SIGNED_IN_ROUTES) app.use(routes(parts));
 

@@ -29,11 +29,15 @@ export function idParam(request: Request, name: string): string {
   return result.data;
 }
 
+export function membershipOf(request: Request, editionId: string): Member | undefined {
+  const { userId, memberships } = callerOf(request);
+  const membership = memberships.find((held) => held.editionId === editionId);
+  return membership && { userId, ...membership };
+}
+
 /** The caller's membership of the route's `:editionId`. To anyone else the edition is not there. */
 export function requireMember(request: Request): Member {
-  const { userId, memberships } = callerOf(request);
-  const wantedId = idParam(request, 'editionId');
-  return { userId, ...orNotFound(memberships.find(({ editionId }) => editionId === wantedId)) };
+  return orNotFound(membershipOf(request, idParam(request, 'editionId')));
 }
 
 export function requireOrganizer(request: Request): Member {

@@ -1,15 +1,15 @@
 import type { Interest } from '@wellmet/contract/interests';
 import { reasonsBetween, type Reason } from '@wellmet/contract/reasons';
 import { lockUsers } from '../accounts/queries.ts';
-import { allRows, type Db } from '../db/query.ts';
+import { allRows, prepared, type Db } from '../db/query.ts';
 
 export function listInterests(db: Db, userId: string, editionId: string): Promise<Interest[]> {
   return allRows<Interest>(
     db,
-    `SELECT topics.name AS topic, interests.side
+    prepared(`SELECT topics.name AS topic, interests.side
      FROM interests JOIN topics ON topics.id = interests.topic_id
      WHERE interests.user_id = $1 AND interests.edition_id = $2
-     ORDER BY topics.name`,
+     ORDER BY topics.name`),
     [userId, editionId],
   );
 }

@@ -1,7 +1,7 @@
 import type { EditionPreview } from '@wellmet/contract/editions';
 import type { Invitee } from '@wellmet/contract/invitations';
 import { foldForSearch } from '@wellmet/contract/search';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
 import { EDITION_PREVIEW_COLUMNS } from '../editions/queries.ts';
 
 /** The memberships that are invitations to the user's ($1) address. */
@@ -54,10 +54,10 @@ export async function listInvitedUserIds(db: Db, membershipIds: string[]): Promi
 export function listInvitations(db: Db, userId: string): Promise<EditionPreview[]> {
   return allRows<EditionPreview>(
     db,
-    `SELECT ${EDITION_PREVIEW_COLUMNS}
+    prepared(`SELECT ${EDITION_PREVIEW_COLUMNS}
      FROM memberships JOIN editions ON editions.id = memberships.edition_id
      WHERE ${INVITES_USER} AND NOT memberships.invitation_dismissed
-     ORDER BY editions.start_date DESC, editions.id`,
+     ORDER BY editions.start_date DESC, editions.id`),
     [userId],
   );
 }

@@ -1,5 +1,5 @@
 import type { Role } from '@wellmet/contract/editions';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
 
 export interface Member {
   membershipId: string;
@@ -11,11 +11,8 @@ export interface Member {
 export function findMember(db: Db, userId: string, editionId: string): Promise<Member | undefined> {
   return firstRow<Member>(
     db,
-    {
-      name: 'find-member',
-      text: `SELECT id AS "membershipId", user_id AS "userId", edition_id AS "editionId", role
-        FROM memberships WHERE user_id = $1 AND edition_id = $2`,
-    },
+    prepared(`SELECT id AS "membershipId", user_id AS "userId", edition_id AS "editionId", role
+        FROM memberships WHERE user_id = $1 AND edition_id = $2`),
     [userId, editionId],
   );
 }

@@ -1,11 +1,11 @@
 import type { Sponsor } from '@wellmet/contract/sponsors';
-import { allRows, firstRow, type Db } from '../db/query.ts';
+import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
 
 const SPONSOR_COLUMNS = `id, name, tier, description, url, '/images/' || logo_id AS "logoUrl"`;
 
 export function listSponsors(db: Db, editionId: string): Promise<Sponsor[]> {
   const sql = `SELECT ${SPONSOR_COLUMNS} FROM sponsors WHERE edition_id = $1 ORDER BY tier, name, id`;
-  return allRows<Sponsor>(db, sql, [editionId]);
+  return allRows<Sponsor>(db, prepared(sql), [editionId]);
 }
 
 export function findSponsor(db: Db, editionId: string, id: string): Promise<Sponsor | undefined> {

@@ -1,17 +1,17 @@
 import type { HiddenPerson } from '@wellmet/contract/suggestions';
-import { allRows, type Db } from '../db/query.ts';
+import { allRows, prepared, type Db } from '../db/query.ts';
 import type { Member } from '../memberships/queries.ts';
 import { SEEN_BY_VIEWER } from '../people/who-sees-what.ts';
 
 export function listHidden(db: Db, viewer: Member): Promise<HiddenPerson[]> {
   return allRows<HiddenPerson>(
     db,
-    `SELECT seen.person, hidden.note
+    prepared(`SELECT seen.person, hidden.note
      FROM hidden_suggestions hidden
      JOIN ${SEEN_BY_VIEWER} seen ON seen.id = hidden.other_id AND seen.shows_profile
      JOIN memberships ON memberships.user_id = seen.id AND memberships.edition_id = $2
      WHERE hidden.user_id = $1 AND hidden.edition_id = $2
-     ORDER BY seen.name, seen.id`,
+     ORDER BY seen.name, seen.id`),
     [viewer.userId, viewer.editionId],
   );
 }

@@ -1,10 +1,10 @@
 import { id, text } from '@wellmet/contract/fields';
-import { hideRequest, suggestionQuery, type Suggestion } from '@wellmet/contract/suggestions';
+import { hideRequest, suggestionQuery } from '@wellmet/contract/suggestions';
 import { Router } from 'express';
 import { z } from 'zod';
 import { orNotFound } from '../http/errors.ts';
 import { idParam, requireMember } from '../http/guards.ts';
-import { pageOf, readCursor } from '../http/paging.ts';
+import { readCursor } from '../http/paging.ts';
 import type { Parts } from '../parts.ts';
 import { findInDirectory } from '../people/queries.ts';
 import { hide, listHidden, unhide } from './hidden-queries.ts';
@@ -20,14 +20,7 @@ export function suggestionRoutes({ pool, live }: Parts): Router {
   router.get('/editions/:editionId/suggestions', async (request, response) => {
     const viewer = requireMember(request);
     const { cursor, ...filters } = suggestionQuery.parse(request.query);
-    const ranked = await suggest(pool, viewer, filters, readCursor(cursor, sortKey));
-    response.json(
-      pageOf(
-        ranked,
-        ({ total, person }) => [total, person.name, person.id],
-        ({ person, reasons }): Suggestion => ({ person, reasons }),
-      ),
-    );
+    response.json(await suggest(pool, viewer, filters, readCursor(cursor, sortKey)));
   });
 
   router.get('/editions/:editionId/hidden', async (request, response) => {

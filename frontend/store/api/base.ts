@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { CHANGEABLE, type Changeable } from '@wellmet/contract/changes';
 import type { Page } from '@wellmet/contract/fields';
+import type { Versioned } from '@wellmet/contract/sync';
 import { callServer, type Call, type CallServer } from './call-server';
 
 /** Each feature adds its endpoints to this. A live query's tag is the change that refetches it. */
@@ -21,11 +22,6 @@ type Build = EndpointBuilder<CallServer, Changeable, 'api'>;
 export interface CopyRequest {
   /** Empty for what belongs to the account and not to an edition. */
   editionId: string;
-  etag?: string;
-}
-
-export interface Versioned<Data> {
-  data: Data;
   etag?: string;
 }
 

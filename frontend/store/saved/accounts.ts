@@ -8,6 +8,7 @@ export const savedMe = savedCopy<User>({
   name: 'me',
   endpoint: accountsApi.endpoints.me,
   scope: 'account',
+  syncedAs: 'me',
   storage: 'small',
   refreshOn: ['me'],
   updates: [

@@ -58,6 +58,7 @@ export const savedSchedule = savedCopy<List<string>>({
   name: 'schedule',
   endpoint: agendaApi.endpoints.schedule,
   scope: 'open-edition',
+  syncedAs: 'schedule',
   storage: 'small',
   refreshOn: ['schedule'],
   updates: [

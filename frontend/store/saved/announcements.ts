@@ -9,6 +9,7 @@ export const savedAnnouncements = savedCopy<List<Announcement>>({
   name: 'announcements',
   endpoint: announcementsApi.endpoints.announcements,
   scope: 'open-edition',
+  syncedAs: 'announcements',
   storage: 'large',
   refreshOn: ['announcements'],
   updates: [

@@ -8,6 +8,7 @@ export const savedBadge = savedCopy<Badge>({
   name: 'badge',
   endpoint: badgeApi.endpoints.badge,
   scope: 'every-edition',
+  syncedAs: 'badge',
   storage: 'small',
   refreshOn: ['badge'],
 });

@@ -9,6 +9,7 @@ export const savedBlocks = savedCopy<List<PersonItem>>({
   name: 'blocks',
   endpoint: blocksApi.endpoints.blocks,
   scope: 'account',
+  syncedAs: 'blocks',
   storage: 'small',
   refreshOn: ['blocks'],
   updates: [

@@ -19,6 +19,7 @@ export const savedRequests = savedCopy<List<ConnectionRequest>>({
   name: 'requests',
   endpoint: connectionsApi.endpoints.requests,
   scope: 'account',
+  syncedAs: 'connections',
   storage: 'large',
   refreshOn: ['requests'],
   updates: [

@@ -11,6 +11,7 @@ export const savedContacts = savedCopy<List<Contact>>({
   name: 'contacts',
   endpoint: contactsApi.endpoints.contacts,
   scope: 'account',
+  syncedAs: 'contacts',
   storage: 'large',
   // Headings carry an edition's name, and joining one can make a contact "Here too".
   refreshOn: ['contacts', 'editions'],

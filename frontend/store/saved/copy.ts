@@ -7,9 +7,10 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Changeable } from '@wellmet/contract/changes';
+import type { AccountCopyName, EditionCopyName, Versioned } from '@wellmet/contract/sync';
 import type { PersistConfig } from 'redux-persist';
 import type { Storage } from '@/services/storage';
-import type { CopyRequest, Versioned } from '../api/base';
+import type { CopyRequest } from '../api/base';
 import { asFailure, NOT_MODIFIED, type ApiFailure } from '../api/failure';
 import { selectOpenEditionId } from '../choices';
 import { writesSent, type Sent } from '../outbox/slice';
@@ -19,7 +20,8 @@ import { rolesChanged } from '../roles';
 import { selectToken, signedOut } from '../sign-in';
 import type { AppThunk, RootState } from '../types';
 
-const ACCOUNT = '';
+/** Stands for the edition's id in a copy that belongs to the account. */
+export const ACCOUNT = '';
 
 /** Makes every copy forget its version, so that the next sync downloads it again. */
 export const copiesDistrusted = createAction('copiesDistrusted');
@@ -55,6 +57,8 @@ interface CopyOptions<Data> {
     ) => AppThunk<{ unwrap: () => Promise<Versioned<Data>>; unsubscribe: () => void }>;
   };
   scope: Scope;
+  /** Its name in `POST /sync`. Without one, a sync fetches it by its endpoint. */
+  syncedAs?: AccountCopyName | EditionCopyName;
   storage: keyof Storage;
   refreshOn: Changeable[];
   updates?: Update<Data>[];
@@ -62,10 +66,12 @@ interface CopyOptions<Data> {
   persist?: Pick<PersistConfig<CopyState<unknown>>, 'version' | 'migrate'>;
 }
 
-export interface AnyCopy {
-  name: string;
-  scope: Scope;
-  refreshOn: Changeable[];
+export interface AnyCopy extends Pick<
+  CopyOptions<unknown>,
+  'name' | 'scope' | 'syncedAs' | 'refreshOn'
+> {
+  selectEntry: (state: RootState, editionId: string) => Versioned<unknown> | undefined;
+  received: (answer: { key: string; entry: Versioned<unknown> }) => UnknownAction;
   createReducer: (storage: Storage) => Reducer<CopyState<unknown>>;
   /** Gives the failure, if there is one. A failure erases nothing. */
   refresh: (editionId?: string) => AppThunk<Promise<ApiFailure | undefined>>;
@@ -86,7 +92,7 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
     name: `saved/${name}`,
     initialState: (): CopyState<unknown> => ({ entries: {} }),
     reducers: {
-      received(state, { payload }: PayloadAction<{ key: string; entry: Versioned<Data> }>) {
+      received(state, { payload }: PayloadAction<{ key: string; entry: Versioned<unknown> }>) {
         state.entries[payload.key] = payload.entry;
       },
     },
@@ -154,7 +160,10 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
   return {
     name,
     scope,
+    syncedAs: options.syncedAs,
     refreshOn,
+    selectEntry,
+    received,
     createReducer: (storage) =>
       persisted(slice.reducer, {
         key: name,

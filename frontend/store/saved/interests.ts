@@ -9,6 +9,7 @@ export const savedInterests = savedCopy<List<Interest>>({
   endpoint: interestsApi.endpoints.interests,
   // Those of earlier editions are offered again at the next one.
   scope: 'every-edition',
+  syncedAs: 'interests',
   storage: 'small',
   refreshOn: ['interests'],
   updates: [after(saveInterests, (_interests, { result }) => ({ items: result.items }))],

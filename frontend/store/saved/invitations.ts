@@ -9,6 +9,7 @@ export const savedInvitations = savedCopy<List<EditionPreview>>({
   name: 'invitations',
   endpoint: invitationsApi.endpoints.invitations,
   scope: 'account',
+  syncedAs: 'invitations',
   storage: 'small',
   // Joining an edition uses up the invitation to it.
   refreshOn: ['invitations', 'editions'],

@@ -9,6 +9,7 @@ export const savedSponsors = savedCopy<List<Sponsor>>({
   name: 'sponsors',
   endpoint: sponsorsApi.endpoints.sponsors,
   scope: 'open-edition',
+  syncedAs: 'sponsors',
   storage: 'large',
   refreshOn: ['sponsors'],
   updates: [

@@ -10,6 +10,7 @@ export const savedSuggestions = savedCopy<Page<Suggestion>>({
   name: 'suggestions',
   endpoint: suggestionsApi.endpoints.firstSuggestions,
   scope: 'open-edition',
+  syncedAs: 'suggestions',
   storage: 'large',
   refreshOn: ['suggestions'],
 });
@@ -25,6 +26,7 @@ export const savedHidden = savedCopy<List<HiddenPerson>>({
   name: 'hidden',
   endpoint: suggestionsApi.endpoints.hidden,
   scope: 'open-edition',
+  syncedAs: 'hidden',
   storage: 'large',
   refreshOn: ['hidden'],
   updates: [after(setHidden, (hidden, { input }) => withHiddenChange(hidden, input))],

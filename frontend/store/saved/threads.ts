@@ -16,6 +16,7 @@ const list = savedCopy<List<Thread>>({
   name: 'threads',
   endpoint: chatApi.endpoints.threads,
   scope: 'account',
+  syncedAs: 'threads',
   storage: 'large',
   refreshOn: ['inbox', 'channels', 'contacts', 'editions'],
   updates: [

@@ -1,33 +1,18 @@
 import { CHANGEABLE, type Change } from '@wellmet/contract/changes';
 import { revokeOldToken } from '../account';
 import { api } from '../api/base';
-import { selectOpenEditionId, selectSide } from '../choices';
 import { ALL_COPIES, FEATURES } from '../features';
 import { drainOutbox } from '../outbox/drain';
 import { selectHasNetwork } from '../reachability';
-import { copiesDistrusted, type AnyCopy, type Scope } from '../saved/copy';
+import { copiesDistrusted } from '../saved/copy';
 import { savedEditions } from '../saved/editions';
 import { selectToken } from '../sign-in';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk } from '../types';
+import { refreshAlone, refreshTogether } from './refresh-copies';
 
 const REFRESHERS = FEATURES.flatMap(({ refreshers = [] }) => refreshers);
-
-function editionIdsIn(scope: Scope, state: RootState): string[] {
-  const all = savedEditions.select(state)?.items.map(({ id }) => id) ?? [];
-  if (scope === 'every-edition') return all;
-  if (scope === 'organizer-side' && selectSide(state) !== 'organizer') return [];
-  return all.filter((id) => id === selectOpenEditionId(state));
-}
-
-function refreshCopy(copy: AnyCopy, onlyEditionId?: string): AppThunk<Promise<unknown>> {
-  return (dispatch, getState) => {
-    if (copy.scope === 'account') return dispatch(copy.refresh());
-    const editionIds = editionIdsIn(copy.scope, getState()).filter(
-      (id) => !onlyEditionId || id === onlyEditionId,
-    );
-    return Promise.all(editionIds.map((id) => dispatch(copy.refresh(id))));
-  };
-}
+const TOGETHER = ALL_COPIES.filter(({ syncedAs }) => syncedAs);
+const ALONE = ALL_COPIES.filter((copy) => !copy.syncedAs && copy !== savedEditions);
 
 /** Sends what is waiting, then brings everything that the phone holds up to date. */
 export function sync(): AppThunk<Promise<void>> {
@@ -42,9 +27,9 @@ export function sync(): AppThunk<Promise<void>> {
       if (failure) return;
 
       dispatch(api.util.invalidateTags([...CHANGEABLE]));
-      const otherCopies = ALL_COPIES.filter((copy) => copy !== savedEditions);
       await Promise.all([
-        ...otherCopies.map((copy) => dispatch(refreshCopy(copy))),
+        dispatch(refreshTogether(TOGETHER)),
+        ...ALONE.map((copy) => dispatch(refreshAlone(copy))),
         ...REFRESHERS.map(({ refresh }) => dispatch(refresh())),
       ]);
     });
@@ -62,7 +47,7 @@ export function followChange({ what, editionId }: Change): AppThunk {
   return (dispatch) => {
     dispatch(api.util.invalidateTags([what]));
     for (const copy of ALL_COPIES) {
-      if (copy.refreshOn.includes(what)) void dispatch(refreshCopy(copy, editionId));
+      if (copy.refreshOn.includes(what)) void dispatch(refreshAlone(copy, editionId));
     }
     for (const { refreshOn, refresh } of REFRESHERS) {
       if (refreshOn.includes(what)) void dispatch(refresh());
