@@ -7,12 +7,7 @@ type Content = string | Uint8Array;
 
 export const lines = (...rows: string[]) => rows.join('\n');
 
-function upload(
-  { organizer, path }: TestEdition,
-  kind: ImportKind,
-  content: Content,
-  query = {},
-) {
+function upload({ organizer, path }: TestEdition, kind: ImportKind, content: Content, query = {}) {
   return organizer
     .post(`${path}/imports/${kind}`)
     .query(query)
