@@ -61,6 +61,8 @@ interface CopyOptions<Data> {
   syncedAs?: AccountCopyName | EditionCopyName;
   storage: keyof Storage;
   refreshOn: Changeable[];
+  /** Runs whenever the server has confirmed the copy, changed or not. */
+  afterRefresh?: () => AppThunk;
   updates?: Update<Data>[];
   /** For a copy that has to outlast a change of shape without a network. */
   persist?: Pick<PersistConfig<CopyState<unknown>>, 'version' | 'migrate'>;
@@ -68,7 +70,7 @@ interface CopyOptions<Data> {
 
 export interface AnyCopy extends Pick<
   CopyOptions<unknown>,
-  'name' | 'scope' | 'syncedAs' | 'refreshOn'
+  'name' | 'scope' | 'syncedAs' | 'refreshOn' | 'afterRefresh'
 > {
   selectEntry: (state: RootState, editionId: string) => Versioned<unknown> | undefined;
   received: (answer: { key: string; entry: Versioned<unknown> }) => UnknownAction;
@@ -86,7 +88,7 @@ export interface SavedCopy<Data> extends AnyCopy {
 
 /** Declares something of the server's that the phone keeps, to show at once and offline. */
 export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
-  const { name, endpoint, scope, refreshOn, updates = [] } = options;
+  const { name, endpoint, scope, syncedAs, refreshOn, afterRefresh, updates = [] } = options;
 
   const slice = createSlice({
     name: `saved/${name}`,
@@ -160,8 +162,9 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
   return {
     name,
     scope,
-    syncedAs: options.syncedAs,
+    syncedAs,
     refreshOn,
+    afterRefresh,
     selectEntry,
     received,
     createReducer: (storage) =>
@@ -175,7 +178,9 @@ export function savedCopy<Data>(options: CopyOptions<Data>): SavedCopy<Data> {
       async (dispatch, getState, { turns }) => {
         const key = keyOf(getState(), editionId);
         if (key === null) return undefined;
-        return turns.take(`${name}/${key}`, () => dispatch(download(key)));
+        const failure = await turns.take(`${name}/${key}`, () => dispatch(download(key)));
+        if (!failure && afterRefresh) dispatch(afterRefresh());
+        return failure;
       },
     select: (state, editionId) => selectEntry(state, editionId)?.data,
     replace: (data) => received({ key: ACCOUNT, entry: { data } }),

@@ -40,14 +40,17 @@ export function refreshTogether(copies: AnyCopy[]): AppThunk<Promise<void>> {
       etag: held?.etag,
     }));
     const { data } = await dispatch(syncApi.endpoints.sync.initiate(request, { track: false }));
-    if (selectToken(getState()) !== selectToken(state)) return;
+    if (!data || selectToken(getState()) !== selectToken(state)) return;
 
     asked.forEach(({ copy, id, held }, index) => {
-      const entry = data?.items[index];
-      if (!entry) return;
       // A write that went through meanwhile may be missing from this answer, so ask again.
-      if (copy.selectEntry(getState(), id) !== held) void dispatch(copy.refresh(id));
-      else dispatch(copy.received({ key: id, entry }));
+      if (copy.selectEntry(getState(), id) !== held) {
+        void dispatch(copy.refresh(id));
+        return;
+      }
+      const entry = data.items[index];
+      if (entry) dispatch(copy.received({ key: id, entry }));
+      if (copy.afterRefresh) dispatch(copy.afterRefresh());
     });
   };
 }
