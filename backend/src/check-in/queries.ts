@@ -1,6 +1,6 @@
 import type { Badge, Scan, ScanFacts, ScanResult } from '@wellmet/contract/check-in';
 import { readQrText } from '@wellmet/contract/qr-codes';
-import { allRows, firstRow, prepared, type Db } from '../db/query.ts';
+import { allRows, asInstant, firstRow, prepared, type Db } from '../db/query.ts';
 import type { Member } from '../memberships/queries.ts';
 
 export function findBadge(db: Db, membershipId: string): Promise<Badge | undefined> {
@@ -22,8 +22,8 @@ export interface IdentifiedScan extends ScanFacts, Pick<ScanResult, 'id' | 'atte
 }
 
 // The LIMIT keeps the planner to one lookup for each scan, whatever it believes of the tables.
-const IDENTIFY =
-  prepared(`SELECT scan.id, scan.session_id AS "sessionId", least(scan.at, now()) AS at,
+const IDENTIFY = prepared(`SELECT scan.id, scan.session_id AS "sessionId",
+      ${asInstant('least(scan.at, now())')} AS at,
       person.id AS "membershipId", person.user_id AS "userId", person.attendee,
       person.id IS NOT NULL AS "isRegistered",
       coalesce(sessions.restricted, scan.session_id IS NOT NULL) AS "isRestricted",
@@ -82,12 +82,13 @@ const RECORD = prepared(`WITH stored AS (
     )
     INSERT INTO check_ins (edition_id, membership_id, session_id, at, first_scan_id)
     SELECT DISTINCT ON (membership_id, session_id) $1, membership_id, session_id, at, id
-    FROM stored WHERE NOT undone
-    ORDER BY membership_id, session_id, at, array_position($3, id)
+    FROM stored JOIN unnest($3) WITH ORDINALITY AS sent (id, position) USING (id)
+    WHERE NOT undone
+    ORDER BY membership_id, session_id, at, position
     ON CONFLICT (membership_id, session_id) DO UPDATE
       SET at = least(check_ins.at, excluded.at), changed_in = DEFAULT
-    RETURNING membership_id AS "membershipId", session_id AS "sessionId", at,
-      first_scan_id AS "firstScanId"`);
+    RETURNING membership_id AS "membershipId", session_id AS "sessionId",
+      ${asInstant('at')} AS at, first_scan_id AS "firstScanId"`);
 
 /**
  * Keeps the scans and gives the check-ins that they add up to. It is one statement, so of several
