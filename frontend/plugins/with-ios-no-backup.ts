@@ -1,5 +1,4 @@
-import { withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
-import { insertAbove, IOS_LAUNCH } from './insert-code.ts';
+import { CodeGenerator, withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
 
 const EXCLUDE_DOCUMENTS = `    var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
     var noBackup = URLResourceValues()
@@ -9,8 +8,14 @@ const EXCLUDE_DOCUMENTS = `    var documents = FileManager.default.urls(for: .do
 /** Signing out erases the saved messages, notes and roster, but could not reach a copy in iCloud. */
 const withIosNoBackup: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
-    const swift = mod.modResults.contents;
-    mod.modResults.contents = insertAbove(IOS_LAUNCH, 'no-backup', EXCLUDE_DOCUMENTS, swift);
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: EXCLUDE_DOCUMENTS,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      tag: 'no-backup',
+      comment: '//',
+    }).contents;
     return mod;
   });
 

@@ -1,13 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
+  CodeGenerator,
   withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { insertAbove, IOS_LAUNCH } from './insert-code.ts';
 
 const TOKEN_CALLBACKS = `  public override func application(
     _ application: UIApplication,
@@ -25,11 +25,17 @@ const TOKEN_CALLBACKS = `  public override func application(
     super.application(application, didFailToRegisterForRemoteNotificationsWithError: error)
   }`;
 
+/** Adds the code once, however often it runs. Throws if the template has lost the anchor. */
+function insertAbove(anchor: RegExp, tag: string, newSrc: string, src: string): string {
+  return CodeGenerator.mergeContents({ anchor, tag, newSrc, src, offset: 0, comment: '//' })
+    .contents;
+}
+
 const withDelegateCalls: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
     const start = '    RNNotifications.startMonitorNotifications()';
     let swift = mod.modResults.contents;
-    swift = insertAbove(IOS_LAUNCH, 'push-start', start, swift);
+    swift = insertAbove(/let delegate = ReactNativeDelegate\(\)/, 'push-start', start, swift);
     swift = insertAbove(/\/\/ Linking API/, 'push-token', TOKEN_CALLBACKS, swift);
     mod.modResults.contents = swift;
     return mod;
