@@ -9,10 +9,12 @@ import { PageHeader } from '@/components/shell/page-header';
 import { Chip } from '@/components/ui/chip';
 import { SearchField } from '@/components/ui/field';
 import { useDebounced } from '@/hooks/use-debounced';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 export function PeopleScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<SuggestionFilters>({});
   const query = useDebounced(typed.trim());
@@ -21,12 +23,12 @@ export function PeopleScreen(): ReactNode {
   const actions = (
     <>
       <Chip
-        icon="options-outline"
+        icon={isNarrow ? undefined : 'options-outline'}
         title={t('interests.title')}
         onPress={() => navigation.navigate('Interests')}
       />
       <Chip
-        icon="scan"
+        icon={isNarrow ? undefined : 'scan'}
         title={t('connections.inPerson.scan')}
         onPress={() => navigation.navigate('ConnectInPerson')}
       />
