@@ -101,6 +101,7 @@ test('checking in while the server is out of reach', async ({ phone }) => {
 
 test('checking in without a camera', async ({ phone }) => {
   await organize(phone, '/?camera=denied');
+  await phone.expectText('The camera is turned off');
   await phone.shoot('check-in-camera-denied');
 });
 

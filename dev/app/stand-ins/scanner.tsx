@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { ChoiceSheet, type Choice } from '@/components/ui/choice-sheet';
-import type { Scanner, ViewfinderProps } from '@/services/scanner';
+import type { CameraPermission, Scanner, ViewfinderProps } from '@/services/scanner';
 import { spacing } from '@/styles/tokens';
 import type { DemoQrCodes } from '../../demo/qr-codes';
 import { SURROUNDINGS_URL } from '../addresses';
@@ -48,10 +48,14 @@ function Viewfinder({ onRead }: ViewfinderProps): ReactNode {
 }
 
 /** Add `?camera=denied` to the preview's address to see the app without a camera. */
+async function permission(): Promise<CameraPermission> {
+  return location.search.includes('camera=denied') ? 'denied' : 'granted';
+}
+
 export const browserScanner: Scanner = {
   Viewfinder,
-  checkPermission: async () => (location.search.includes('camera=denied') ? 'denied' : 'granted'),
-  askPermission: async () => 'granted',
+  checkPermission: permission,
+  askPermission: permission,
   openSettings: async () => location.assign('/'),
 };
 
